@@ -9,8 +9,3 @@ export function encodeFileUri(path: string): string {
 export function decodeFileUri(uri: string): string {
   return uri.startsWith(FILE_SCHEME) ? decodeURIComponent(uri.slice(FILE_SCHEME.length)) : uri;
 }
-
-/** Release builds block cleartext traffic on both platforms. */
-export function upgradeToHttps(url: string): string {
-  return url.replace(/^http:/i, 'https:');
-}

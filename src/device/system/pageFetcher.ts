@@ -1,6 +1,6 @@
 import axios, { type AxiosProgressEvent } from 'axios';
 import type { FetchedPage, PageFetcher } from '../../shared/ports';
-import { upgradeToHttps } from '../uris';
+import { upgradeToHttps } from '../../shared/lib';
 
 const TIMEOUT_MS = 8000;
 const MAX_PAGE_BYTES = 200 * 1024;

@@ -1,8 +1,7 @@
 import { useRef } from 'react';
 import { WebView, type WebViewProps } from 'react-native-webview';
-import { isWebUrl } from '../../shared/lib';
+import { isWebUrl, upgradeToHttps } from '../../shared/lib';
 import type { WebPageProps } from '../../shared/ports';
-import { upgradeToHttps } from '../uris';
 
 // The library opens a URL outside `originWhitelist` in another app, without asking the callback.
 const ALL_ORIGINS = ['*'];

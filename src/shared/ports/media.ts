@@ -54,7 +54,7 @@ export interface RecordingProgress {
 export interface AudioRecorder {
   readonly format: { extension: string; mimeType: string };
   requestPermission(): Promise<'granted' | 'denied'>;
-  /** Reports progress about every 100 ms. `durationMs` stops advancing during an interruption. */
+  /** Reports progress about every 100 ms. On iOS, an interruption stops `durationMs`. */
   start(path: string, onProgress: (progress: RecordingProgress) => void): Promise<void>;
   /** Finalises the file and releases the microphone. Call only after `start` has resolved. */
   stop(): Promise<void>;

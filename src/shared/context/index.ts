@@ -1,0 +1,4 @@
+export * from './appContext';
+export * from './changes';
+export * from './queryKeys';
+export * from './useTimeFormat';

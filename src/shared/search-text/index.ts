@@ -1,0 +1,2 @@
+export { foldQuery, foldText } from './fold';
+export { createSnippet } from './snippet';
