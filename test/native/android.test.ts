@@ -1,5 +1,12 @@
 import { XMLParser } from 'fast-xml-parser';
-import { appName, findTemplateNames, packageJson, readProjectFile } from './projectFiles';
+import { textVariants } from '../../src/shared/theme/tokens';
+import {
+  appName,
+  findTemplateNames,
+  fontFileNames,
+  packageJson,
+  readProjectFile,
+} from './projectFiles';
 
 const MAIN = 'android/app/src/main';
 const parser = new XMLParser({
@@ -86,6 +93,29 @@ it.each(['com.margelo.nitro', 'com.op.sqlite'])('keeps %s, which C++ loads by na
 it('packages assets/fonts', () => {
   expect(buildScript).toContain('assets.srcDir "../../assets"');
 });
+
+it('has an asset named after the title font', () => {
+  expect(fontFileNames).toContain(`${textVariants.display.fontFamily}.ttf`);
+});
+
+it('registers the body font under the family name that the theme uses', () => {
+  expect(readProjectFile(`${MAIN}/java/app/jotback/MainApplication.kt`)).toContain(
+    `addCustomFont(this, "${textVariants.body.fontFamily}", R.font.jetbrains_mono)`,
+  );
+});
+
+it.each(fontFileNames.filter((name) => name.startsWith('JetBrainsMono')))(
+  'has %s in the body font family',
+  (fileName) => {
+    const resourceName = fileName.toLowerCase().replace('-', '_').replace('.ttf', '');
+    expect(readProjectFile(`${MAIN}/res/font/jetbrains_mono.xml`)).toContain(
+      `"@font/${resourceName}"`,
+    );
+    expect(readProjectFile(`${MAIN}/res/font/${resourceName}.ttf`)).toBe(
+      readProjectFile(`assets/fonts/${fileName}`),
+    );
+  },
+);
 
 it('has the window mode that KeyboardProvider expects', () => {
   expect(readProjectFile('android/gradle.properties')).toMatch(/^edgeToEdgeEnabled=true$/m);

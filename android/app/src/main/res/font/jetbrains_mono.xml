@@ -1,0 +1,8 @@
+<?xml version="1.0" encoding="utf-8"?>
+<font-family xmlns:app="http://schemas.android.com/apk/res-auto">
+    <font app:font="@font/jetbrainsmono_regular" app:fontStyle="normal" app:fontWeight="400" />
+    <font app:font="@font/jetbrainsmono_italic" app:fontStyle="italic" app:fontWeight="400" />
+    <font app:font="@font/jetbrainsmono_semibold" app:fontStyle="normal" app:fontWeight="600" />
+    <font app:font="@font/jetbrainsmono_bold" app:fontStyle="normal" app:fontWeight="700" />
+    <font app:font="@font/jetbrainsmono_bolditalic" app:fontStyle="italic" app:fontWeight="700" />
+</font-family>
