@@ -1,0 +1,1 @@
+export { runExport, runRestore } from './backupActions';

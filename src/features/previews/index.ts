@@ -1,0 +1,1 @@
+export { createPreviewQuery } from './linkPreview';
