@@ -1,0 +1,3 @@
+export { Composer } from './Composer';
+export { createComposerModel, type ComposerModel } from './composerModel';
+export { leaveEdit } from './leaveEdit';

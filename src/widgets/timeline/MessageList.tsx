@@ -1,0 +1,121 @@
+import {
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type Ref,
+  type RefObject,
+} from 'react';
+import { FlatList, StyleSheet, type NativeScrollEvent, type View } from 'react-native';
+import type { Message, MessageWindow } from '../../entities/message';
+import { isSameDay } from '../../shared/lib';
+import type { JumpRequest } from '../../shared/navigation';
+import { durations } from '../../shared/theme';
+import { MessageRow } from './MessageRow';
+
+const MAINTAIN_POSITION = { minIndexForVisible: 0 };
+
+export interface MessageListHandle {
+  scrollToNewest(): void;
+}
+
+interface MessageListProps {
+  ref: Ref<MessageListHandle>;
+  window: MessageWindow;
+  maxRowCount: number;
+  chatColor: string;
+  editedMessageId: string | null;
+  pendingJump: JumpRequest | null;
+  onJumpDone(): void;
+  onScroll(event: NativeScrollEvent): void;
+}
+
+/**
+ * Mounts the whole window, which is bounded, instead of virtualising it. Every row then has a real
+ * height, so a jump lands exactly and paging needs no estimates.
+ */
+export function MessageList({
+  ref,
+  window,
+  maxRowCount,
+  chatColor,
+  editedMessageId,
+  pendingJump,
+  onJumpDone,
+  onScroll,
+}: MessageListProps) {
+  const { messages, precedingCreatedAt } = window;
+  const listRef = useRef<FlatList<Message>>(null);
+  const contentRef = useRef<View>(null);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  // A list mounted for a jump stays invisible until it has scrolled to its target.
+  const [isPositioned, setIsPositioned] = useState(pendingJump === null);
+  const [highlight, setHighlight] = useState<JumpRequest | null>(null);
+
+  useImperativeHandle(
+    ref,
+    () => ({
+      scrollToNewest: () => listRef.current?.scrollToOffset({ offset: 0, animated: false }),
+    }),
+    [],
+  );
+
+  useEffect(() => {
+    if (!highlight) return;
+    const timer = setTimeout(() => setHighlight(null), durations.highlight + durations.medium);
+    return () => clearTimeout(timer);
+  }, [highlight]);
+
+  const scrollToRow = useCallback(
+    (row: View) => {
+      if (!contentRef.current) return;
+      row.measureLayout(contentRef.current, (_x, rowOffset, _width, rowHeight) => {
+        // Centres the row, or shows its top when it is taller than the list.
+        const gapAbove = Math.max((viewportHeight - rowHeight) / 2, 0);
+        const offset = Math.max(rowOffset + rowHeight + gapAbove - viewportHeight, 0);
+        listRef.current?.scrollToOffset({ offset, animated: false });
+        setIsPositioned(true);
+        setHighlight(pendingJump);
+        onJumpDone();
+      });
+    },
+    [viewportHeight, pendingJump, onJumpDone],
+  );
+
+  function renderRow({ item, index }: { item: Message; index: number }) {
+    const previousCreatedAt = messages[index + 1]?.createdAt ?? precedingCreatedAt;
+    const isJumpTarget = item.id === pendingJump?.messageId && viewportHeight > 0;
+    return (
+      <MessageRow
+        message={item}
+        chatColor={chatColor}
+        startsDay={previousCreatedAt === null || !isSameDay(previousCreatedAt, item.createdAt)}
+        isBeingEdited={item.id === editedMessageId}
+        highlight={item.id === highlight?.messageId ? highlight : null}
+        onReadyForJump={isJumpTarget ? scrollToRow : undefined}
+      />
+    );
+  }
+
+  return (
+    <FlatList
+      ref={listRef}
+      testID="timeline"
+      innerViewRef={contentRef as RefObject<View>}
+      inverted
+      data={messages}
+      renderItem={renderRow}
+      initialNumToRender={maxRowCount}
+      removeClippedSubviews={false}
+      maintainVisibleContentPosition={MAINTAIN_POSITION}
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={32}
+      onScroll={({ nativeEvent }) => onScroll(nativeEvent)}
+      onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+      style={!isPositioned && styles.hidden}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ hidden: { opacity: 0 } });

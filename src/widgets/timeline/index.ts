@@ -1,0 +1,2 @@
+export type { NoteHandlers } from './noteHandlers';
+export { Timeline } from './Timeline';

@@ -1,0 +1,45 @@
+import type { MessageWindow, WindowRange } from '../../entities/message';
+
+const NEWEST_KEY = Number.MAX_SAFE_INTEGER;
+const PAGES_PER_WINDOW = 5;
+const MIN_PAGE_SIZE = 16;
+/** Less than the shortest bubble, so that one page always overfills the screen. */
+const MIN_ROW_HEIGHT = 48;
+
+export function getPageSize(screenHeight: number): number {
+  return Math.max(MIN_PAGE_SIZE, Math.ceil(screenHeight / MIN_ROW_HEIGHT));
+}
+
+export function getMaxWindowSize(pageSize: number): number {
+  return PAGES_PER_WINDOW * pageSize;
+}
+
+export function getNewestRange(pageSize: number): WindowRange {
+  return { pivotKey: NEWEST_KEY, olderCount: pageSize, newerCount: 0 };
+}
+
+export function isNewestRange(range: WindowRange): boolean {
+  return range.pivotKey === NEWEST_KEY;
+}
+
+export function getRangeAround(sortKey: number, pageSize: number): WindowRange {
+  return { pivotKey: sortKey, olderCount: pageSize, newerCount: pageSize };
+}
+
+/** Adds a page at one end and drops what exceeds the limit at the other. Null at the chat's end. */
+export function getShiftedRange(
+  window: MessageWindow,
+  direction: 'older' | 'newer',
+  pageSize: number,
+): WindowRange | null {
+  const keptCount = Math.min(window.messages.length, getMaxWindowSize(pageSize) - pageSize);
+  const newest = window.messages[0];
+  const oldest = window.messages.at(-1);
+  if (direction === 'older' && oldest && window.precedingCreatedAt !== null) {
+    return { pivotKey: oldest.sortKey - 1, olderCount: pageSize, newerCount: keptCount };
+  }
+  if (direction === 'newer' && newest && window.hasNewer) {
+    return { pivotKey: newest.sortKey, olderCount: keptCount, newerCount: pageSize };
+  }
+  return null;
+}
