@@ -1,0 +1,18 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Jotback</title>
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="./page.css" />
+  </head>
+  <body>
+    <main id="phone">
+      <div id="app"></div>
+      <div id="notifications"></div>
+    </main>
+    <div id="panel"></div>
+    <script type="module" src="./main.tsx"></script>
+  </body>
+</html>
