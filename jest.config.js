@@ -6,6 +6,7 @@ const UNTRANSPILED_PACKAGES = [
   '@shopify',
   'react-native[^/]*',
   'uuid',
+  'emoji-regex',
   'htmlparser2',
   'dom[^/]*',
   'entities',
@@ -16,6 +17,9 @@ module.exports = {
   testEnvironment: '<rootDir>/test/support/jestEnvironment.js',
   testMatch: ['**/*.test.ts?(x)'],
   roots: ['<rootDir>/src', '<rootDir>/test'],
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFiles: ['<rootDir>/test/support/nativeViewMocks.ts'],
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
   testTimeout: 60_000,
 };

@@ -140,10 +140,10 @@ export async function filterUsedSortKeys(sql: SqlExecutor, sortKeys: number[]): 
   return rows.map((row) => row.sortKey);
 }
 
-/** Returns `now`, or the next key that sorts after every existing message and chat. */
+/** Returns `now`, or the next key that sorts after every chat and message, deleted ones too. */
 export async function getNextSortKey(sql: SqlExecutor, now: number): Promise<number> {
   const row = await sql.selectOne<{ messageKey: number | null; chatKey: number | null }>(
-    `SELECT (SELECT max(sort_key) FROM messages) AS messageKey,
+    `SELECT (SELECT seq FROM sqlite_sequence WHERE name = 'messages') AS messageKey,
        (SELECT max(sort_order) FROM chats) AS chatKey`,
   );
   return Math.max(now, (row?.messageKey ?? 0) + 1, (row?.chatKey ?? 0) + 1);

@@ -11,7 +11,7 @@ const VERSION_1 = [
   ) STRICT`,
 
   `CREATE TABLE messages (
-    sort_key INTEGER PRIMARY KEY,
+    sort_key INTEGER PRIMARY KEY AUTOINCREMENT,
     id TEXT NOT NULL UNIQUE,
     chat_id TEXT NOT NULL REFERENCES chats (id) ON DELETE CASCADE,
     created_at INTEGER NOT NULL,

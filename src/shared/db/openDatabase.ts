@@ -2,7 +2,7 @@ import type { DatabaseFile, KeyValueStore } from '../ports';
 import { createDatabase, type Database } from './database';
 import { MIGRATIONS } from './migrations';
 
-const SQLITE_HEADER_BYTES = 100;
+const PAGE_BYTES = 4096;
 const CORRUPTION_PATTERN = /disk image is malformed|malformed database schema|not a database/i;
 const DATABASE_CREATED_KEY = 'databaseCreated';
 
@@ -38,6 +38,15 @@ async function readSchemaVersion(database: Database): Promise<number> {
   return version;
 }
 
+/** SQLite would read the missing bytes as zeros. The write-ahead log may still hold the page. */
+async function repairPartialPage(database: Database, file: DatabaseFile): Promise<void> {
+  await database.read((sql) => sql.execute('PRAGMA wal_checkpoint'));
+  const sizeBytes = (await file.getSize()) ?? 0;
+  if (sizeBytes % PAGE_BYTES !== 0) {
+    throw new UnusableDatabaseError('damaged', `Database size ${sizeBytes} ends inside a page`);
+  }
+}
+
 function configureConnection(database: Database): Promise<void> {
   return database.read(async (sql) => {
     await sql.execute('PRAGMA journal_mode = WAL');
@@ -71,13 +80,14 @@ export async function openDatabase(
     keyValueStore.getItem(DATABASE_CREATED_KEY),
   ]);
   // SQLite would treat a file truncated to nothing as a new database.
-  if (wasCreated && sizeBytes !== null && sizeBytes < SQLITE_HEADER_BYTES) {
+  if (wasCreated && sizeBytes !== null && sizeBytes < PAGE_BYTES) {
     throw new UnusableDatabaseError('damaged', `Database file is truncated to ${sizeBytes} bytes`);
   }
 
   const database = createDatabase(await file.open());
   try {
     const version = await readSchemaVersion(database);
+    if ((sizeBytes ?? 0) % PAGE_BYTES !== 0) await repairPartialPage(database, file);
     await configureConnection(database);
     await migrateSchema(database, version);
     if (!wasCreated) await keyValueStore.setItem(DATABASE_CREATED_KEY, 'true');

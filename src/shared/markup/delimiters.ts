@@ -4,13 +4,26 @@
  */
 export const MARKER_BOUNDARY = '\u2060';
 
-export interface DelimiterRun {
+interface DelimiterRun {
   marker: string;
   length: number;
   /** A space at the start of the line. */
   previous: string;
   /** A space at the end of the line. */
   next: string;
+}
+
+/** A boundary outside a strikethrough marker also applies to the asterisks inside it. */
+export function readDelimiterRun(source: string, start: number, length: number): DelimiterRun {
+  const end = start + length;
+  const followsBoundary = source.endsWith(`${MARKER_BOUNDARY}~~`, start);
+  const precedesBoundary = source.startsWith(`~~${MARKER_BOUNDARY}`, end);
+  return {
+    marker: source.charAt(start),
+    length,
+    previous: followsBoundary ? MARKER_BOUNDARY : (source[start - 1] ?? ' '),
+    next: precedesBoundary ? MARKER_BOUNDARY : (source[end] ?? ' '),
+  };
 }
 
 // Uncased letters are excluded: Chinese and Japanese have no spaces to put markers beside.

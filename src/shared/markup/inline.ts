@@ -1,5 +1,5 @@
 import MarkdownIt from 'markdown-it';
-import { canCloseSpan, canOpenSpan } from './delimiters';
+import { canCloseSpan, canOpenSpan, readDelimiterRun } from './delimiters';
 
 export type InlineStyle = 'strikethrough' | 'bold' | 'italic' | 'monospace';
 
@@ -35,12 +35,7 @@ parser.inline.State = class extends parser.inline.State {
   override scanDelims(start: number, canSplitWord: boolean) {
     const { length } = super.scanDelims(start, canSplitWord);
     const isInsideUrl = this.urlRanges.some((range) => range.start < start && start < range.end);
-    const run = {
-      marker: this.src.charAt(start),
-      length,
-      previous: this.src[start - 1] ?? ' ',
-      next: this.src[start + length] ?? ' ',
-    };
+    const run = readDelimiterRun(this.src, start, length);
     return {
       length,
       can_open: !isInsideUrl && canOpenSpan(run),

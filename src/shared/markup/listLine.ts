@@ -9,7 +9,7 @@ export interface ListLine {
   done: boolean;
 }
 
-const CHECKLIST_PREFIX = /^\s*(?:[-*•]\s+)?\[(\s?|[xX])\](?:\s+|$)/;
+const CHECKLIST_PREFIX = /^\s*(?:[-*•]\s+)?(?:\[[\sxX]?\]\s+|\[ \]$)/;
 // The lookahead keeps "* * * * *" and "- - -" as text.
 const BULLET_PREFIX = /^\s*[-*•] (?![-*](?:[\s/]|$))/;
 

@@ -6,7 +6,7 @@ const IGNORED_RANGES = [
   '\\u0591-\\u05BD\\u05BF\\u05C1\\u05C2\\u05C4\\u05C5\\u05C7', // Hebrew points
   '\\u0610-\\u061A\\u0640\\u064B-\\u065F\\u0670\\u06D6-\\u06ED\\u0730-\\u074A', // Arabic, Syriac
   '\\u00AD\\u200B-\\u200F\\u202A-\\u202E\\u2060-\\u2069\\uFE00-\\uFE0F\\uFEFF', // invisible
-  '\\u0000-\\u0008\\u000E-\\u001F', // control codes
+  '\\u0000-\\u0008\\u000E-\\u001F\\uFFFD', // control codes, and what the parser turns NUL into
 ];
 // eslint-disable-next-line no-misleading-character-class -- matches combining marks on purpose
 const IGNORED_CHARACTERS = new RegExp(`[${IGNORED_RANGES.join('')}]`, 'g');
