@@ -34,6 +34,16 @@ function acquireDatabaseLock(): Promise<void> {
   });
 }
 
+// Chromium's scroll anchoring stands in for `maintainVisibleContentPosition`, but is off at offset 0.
+document.addEventListener(
+  'scroll',
+  ({ target }) => {
+    if (target instanceof HTMLElement && target.dataset.testid === 'timeline')
+      target.scrollTop ||= 1;
+  },
+  { capture: true },
+);
+
 // Browser tests and benchmarks use these controls instead of the panel.
 Object.assign(window, {
   simulator: {

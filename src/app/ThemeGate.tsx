@@ -3,8 +3,7 @@ import { StatusBar, useColorScheme } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 import { usePreferences } from '../entities/preferences';
 import { DEFAULT_PALETTE } from '../shared/colors';
-import { createTheme } from '../shared/theme';
-import { replaceEqualDeep } from '@tanstack/react-query';
+import { createTheme, useSystemPalette } from '../shared/theme';
 import type { Runtime } from './runtime';
 
 /** Renders nothing until the stored theme is known, so the wrong one never flashes. */
@@ -12,20 +11,12 @@ export function ThemeGate({ runtime, children }: PropsWithChildren<{ runtime: Ru
   const { system } = runtime.services;
   const { theme: scheme, dynamicColor } = usePreferences();
   const systemScheme = useColorScheme();
-  const [systemPalette, setSystemPalette] = useState(() => system.getPalette());
+  const systemPalette = useSystemPalette(system);
   const [isLoaded, setIsLoaded] = useState(false);
 
   useEffect(() => {
     void runtime.preferencesLoaded.then(() => setIsLoaded(true));
   }, [runtime]);
-  // The wallpaper can change while the app is in the background.
-  useEffect(
-    () =>
-      system.subscribeToLifecycle(() =>
-        setSystemPalette((current) => replaceEqualDeep(current, system.getPalette())),
-      ),
-    [system],
-  );
   useLayoutEffect(() => system.setColorScheme(scheme), [system, scheme]);
 
   const isDark = (scheme === 'system' ? systemScheme : scheme) === 'dark';

@@ -50,10 +50,12 @@ async function refreshMessage(
   if (!updated) return;
   client.setQueriesData<MessageWindow>(
     { queryKey: queryKeys.timeline(chatId) },
-    (window) =>
-      window && {
-        ...window,
-        messages: window.messages.map((message) => (message.id === messageId ? updated : message)),
+    (messageWindow) =>
+      messageWindow && {
+        ...messageWindow,
+        messages: messageWindow.messages.map((message) =>
+          message.id === messageId ? updated : message,
+        ),
       },
   );
 }

@@ -16,9 +16,21 @@ export function Thumbnail({ attachment }: { attachment: Attachment }) {
   // Android cannot make a thumbnail of a GIF or BMP, but can downsample one while decoding it.
   const path = attachment.thumbnailPath ?? (kind === 'image' ? attachment.path : null);
 
+  const hasPreview = path !== null && !hasFailed;
+  const labelParts = [
+    strings.attachments.kinds[kind === 'video' ? 'video' : 'image'],
+    attachment.fileName,
+    durationMs !== null && formatDuration(durationMs),
+    !hasPreview && strings.attachments.noPreview,
+  ];
+
   return (
-    <View style={[styles.frame, { backgroundColor: colors.surfaceVariant }]}>
-      {path !== null && !hasFailed ? (
+    <View
+      role="img"
+      aria-label={labelParts.filter(Boolean).join(' ')}
+      style={[styles.frame, { backgroundColor: colors.surfaceVariant }]}
+    >
+      {hasPreview ? (
         <Image
           source={{ uri: files.toUri(getAbsolutePath(files, path)) }}
           resizeMethod="resize"
@@ -60,7 +72,9 @@ const styles = StyleSheet.create({
     position: 'absolute',
     start: 4,
     bottom: 4,
+    maxWidth: '90%',
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: 2,
     paddingHorizontal: 4,

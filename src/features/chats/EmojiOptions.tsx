@@ -55,7 +55,7 @@ export function EmojiOptions({
         value={fieldText}
         onChangeText={handleChangeText}
         selectTextOnFocus
-        containerStyle={{ minWidth: FIELD_WIDTH * fontScale }}
+        containerStyle={{ flexBasis: FIELD_WIDTH * fontScale }}
         style={styles.field}
       />
     </View>
@@ -63,8 +63,15 @@ export function EmojiOptions({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 2, paddingHorizontal: sizes.gutter },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 2,
+    rowGap: 8,
+    paddingHorizontal: sizes.gutter,
+  },
   suggestion: {
+    flexGrow: 1,
     minWidth: 44,
     height: sizes.touchTarget,
     alignItems: 'center',

@@ -25,8 +25,8 @@ export function RecordingStatus({ recording }: { recording: Recording }) {
       <Text role="timer">{formatDuration(active.durationMs)}</Text>
       <View style={styles.cancelArea}>
         {active.mode === 'hold' ? (
-          <Animated.View style={slideStyle}>
-            <Text variant="secondary" tone="muted" numberOfLines={1} adjustsFontSizeToFit>
+          <Animated.View style={[styles.hint, slideStyle]}>
+            <Text variant="secondary" tone="muted" numberOfLines={2} adjustsFontSizeToFit>
               {strings.voice.slideToCancel}
             </Text>
           </Animated.View>
@@ -51,6 +51,7 @@ const styles = StyleSheet.create({
     borderWidth: sizes.outline,
     borderRadius: sizes.fieldRadius,
   },
+  hint: { maxWidth: '100%' },
   dot: { width: 10, height: 10 },
   cancelArea: { flex: 1, alignItems: 'flex-end', overflow: 'hidden' },
 });

@@ -1,6 +1,7 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { getPinCount } from '../../entities/chat';
 import { describeMessage, findPinnedMessage } from '../../entities/message';
 import { queryKeys, useAppContext } from '../../shared/context';
@@ -8,6 +9,15 @@ import type { SqlExecutor } from '../../shared/db';
 import { strings } from '../../shared/strings';
 import { sizes, useAppTheme } from '../../shared/theme';
 import { Icon, Text, Touchable } from '../../shared/ui';
+
+const MIN_HEIGHT_ABOVE_KEYBOARD = 420;
+
+/** True when the keyboard leaves too little height for both the strip and the newest note. */
+function useIsShortOfHeight(): boolean {
+  const { height, fontScale } = useWindowDimensions();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  return keyboardHeight > 0 && height - keyboardHeight < MIN_HEIGHT_ABOVE_KEYBOARD * fontScale;
+}
 
 /** Starts again from the newest pin when `requestedIndex` is past the last one. */
 async function readPin(sql: SqlExecutor, chatId: string, requestedIndex: number) {
@@ -26,6 +36,7 @@ export function PinnedStrip({
 }) {
   const { database, changes } = useAppContext();
   const { colors } = useAppTheme();
+  const isShortOfHeight = useIsShortOfHeight();
   const [requestedIndex, setRequestedIndex] = useState(0);
   const { data: pin } = useQuery({
     queryKey: [...queryKeys.notes(chatId), 'pin', requestedIndex],
@@ -41,7 +52,7 @@ export function PinnedStrip({
     [changes],
   );
 
-  if (!pin) return null;
+  if (!pin || isShortOfHeight) return null;
   const position = strings.notes.pinPosition(pin.index + 1, pin.count);
   return (
     <Touchable

@@ -66,10 +66,10 @@ export const ChatRow = memo(function ChatRow({
   const time = lastMessageAt === null ? '' : formatListTime(lastMessageAt, today, uses24Hours);
   const labelParts = [
     chat.name,
+    time,
     draft && strings.chats.draft,
     preview,
     progress,
-    time,
     pinCount > 0 && strings.chats.pinCount(pinCount),
   ];
 
@@ -91,11 +91,11 @@ export const ChatRow = memo(function ChatRow({
     >
       <ChatBadge chat={chat} />
       <View style={styles.texts}>
-        <View style={styles.line}>
+        <View style={[styles.line, styles.titleLine]}>
           <Text variant="strong" numberOfLines={1} style={styles.name}>
             {chat.name}
           </Text>
-          <Text variant="caption" tone="muted" numberOfLines={1} style={styles.time}>
+          <Text variant="caption" tone="muted">
             {time}
           </Text>
         </View>
@@ -135,8 +135,9 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'center' },
-  name: { flex: 1 },
-  time: { marginStart: 8, maxWidth: '40%' },
+  // With large text, the time wraps below the name instead of squeezing it.
+  titleLine: { flexWrap: 'wrap', columnGap: 8 },
+  name: { flexGrow: 1, width: '58%' },
   preview: { flexShrink: 1 },
   progress: { flexShrink: 0 },
   draftLabel: { fontWeight: '700' },

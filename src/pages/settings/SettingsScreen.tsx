@@ -8,7 +8,7 @@ import { queryKeys, useAppContext } from '../../shared/context';
 import { formatByteSize } from '../../shared/lib';
 import type { RouteProps } from '../../shared/navigation';
 import { strings } from '../../shared/strings';
-import { sizes } from '../../shared/theme';
+import { sizes, useSystemPalette } from '../../shared/theme';
 import { Chip, Header, OptionRow, runAction, Screen, SectionHeading } from '../../shared/ui';
 import { SwitchRow } from './SwitchRow';
 
@@ -17,6 +17,7 @@ const THEME_OPTIONS: Preferences['theme'][] = ['system', 'light', 'dark'];
 export function SettingsScreen({ navigation }: RouteProps<'Settings'>) {
   const context = useAppContext();
   const preferences = usePreferences();
+  const systemPalette = useSystemPalette(context.system);
   const { data: usedBytes } = useQuery({
     queryKey: queryKeys.storageUsage,
     queryFn: () => context.database.read(getAttachmentBytes),
@@ -43,7 +44,7 @@ export function SettingsScreen({ navigation }: RouteProps<'Settings'>) {
             />
           ))}
         </View>
-        {context.system.getPalette() && (
+        {systemPalette && (
           <SwitchRow
             icon="palette"
             label={settings.dynamicColor}

@@ -203,8 +203,8 @@ export const english = {
     inexactBody: 'Reminders can arrive late until you allow Jotback to set alarms.',
     checklist: (items: string) => `Checklist: ${items}`,
     stateLabels: {
-      scheduled: (time: string) => `reminder ${time}`,
-      fired: (time: string) => `reminded ${time}`,
+      scheduled: 'has a reminder',
+      fired: 'reminder fired',
     },
   },
   search: {

@@ -1,2 +1,3 @@
 export * from './theme';
 export * from './tokens';
+export * from './useSystemPalette';

@@ -101,15 +101,18 @@ export const Composer = memo(function Composer({ model }: { model: ComposerModel
 });
 
 const styles = StyleSheet.create({
-  composer: { paddingTop: 8 },
+  // The field shrinks when a keyboard leaves too little height, so the buttons stay in view.
+  composer: { flexShrink: 1, paddingTop: 8 },
   row: {
+    flexShrink: 1,
+    minHeight: sizes.touchTarget + 12,
     flexDirection: 'row',
     alignItems: 'flex-end',
     gap: 8,
     paddingHorizontal: sizes.chatGutter,
     paddingBottom: 12,
   },
-  fieldArea: { flex: 1, flexDirection: 'row' },
-  input: { maxHeight: 158 },
+  fieldArea: { flex: 1, alignSelf: 'stretch', flexDirection: 'row' },
+  input: { alignSelf: 'stretch', maxHeight: 158 },
   attach: { alignSelf: 'flex-end' },
 });

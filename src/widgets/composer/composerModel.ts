@@ -18,6 +18,9 @@ import { strings } from '../../shared/strings';
 
 const DOUBLE_TAP_INTERVAL_MS = 400;
 
+/** Drafts that could not be written, by chat id. They outlive the screen, and win over the database. */
+const unsavedDrafts = new Map<string, Draft>();
+
 interface ComposerState extends Draft {
   /** Set for one frame after a command. A permanently controlled selection fights the keyboard. */
   requestedSelection: TextRange | undefined;
@@ -35,9 +38,10 @@ export function getFieldText({ edit, text }: Draft): string {
 export function createComposerModel(
   context: AppContext,
   chatId: string,
-  initialDraft: Draft,
+  storedDraft: Draft,
   onError: (error: unknown, fallbackMessage: string) => void,
 ) {
+  const initialDraft = unsavedDrafts.get(chatId) ?? storedDraft;
   const store = createStore<ComposerState>(() => ({
     ...initialDraft,
     requestedSelection: undefined,
@@ -50,9 +54,11 @@ export function createComposerModel(
 
   function updateDraft(update: Partial<ComposerState>) {
     store.setState(update);
-    draftSaver
-      .saveDraft(store.getState())
-      .catch((error: unknown) => onError(error, strings.composer.draftFailed));
+    unsavedDrafts.delete(chatId);
+    draftSaver.saveDraft(store.getState()).catch((error: unknown) => {
+      unsavedDrafts.set(chatId, store.getState());
+      onError(error, strings.composer.draftFailed);
+    });
   }
 
   function setFieldText(text: string, requestedSelection?: TextRange) {
@@ -103,6 +109,7 @@ export function createComposerModel(
     store.setState({ text: '', replyToId: null, requestedSelection: undefined });
     try {
       await sendNote(context, chatId, text, replyToId);
+      unsavedDrafts.delete(chatId);
     } catch (error) {
       const current = store.getState();
       updateDraft({

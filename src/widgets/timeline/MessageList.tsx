@@ -1,12 +1,4 @@
-import {
-  useCallback,
-  useEffect,
-  useImperativeHandle,
-  useRef,
-  useState,
-  type Ref,
-  type RefObject,
-} from 'react';
+import { useCallback, useEffect, useImperativeHandle, useRef, useState, type Ref } from 'react';
 import { FlatList, StyleSheet, type NativeScrollEvent, type View } from 'react-native';
 import type { Message, MessageWindow } from '../../entities/message';
 import { isSameDay } from '../../shared/lib';
@@ -22,7 +14,7 @@ export interface MessageListHandle {
 
 interface MessageListProps {
   ref: Ref<MessageListHandle>;
-  window: MessageWindow;
+  messageWindow: MessageWindow;
   maxRowCount: number;
   chatColor: string;
   editedMessageId: string | null;
@@ -31,13 +23,18 @@ interface MessageListProps {
   onScroll(event: NativeScrollEvent): void;
 }
 
+function getContentView(list: FlatList<Message>): View {
+  // React Native's type definitions omit this public ScrollView method.
+  return (list.getScrollResponder() as unknown as { getInnerViewRef(): View }).getInnerViewRef();
+}
+
 /**
  * Mounts the whole window, which is bounded, instead of virtualising it. Every row then has a real
  * height, so a jump lands exactly and paging needs no estimates.
  */
 export function MessageList({
   ref,
-  window,
+  messageWindow,
   maxRowCount,
   chatColor,
   editedMessageId,
@@ -45,9 +42,9 @@ export function MessageList({
   onJumpDone,
   onScroll,
 }: MessageListProps) {
-  const { messages, precedingCreatedAt } = window;
+  const { messages, precedingCreatedAt } = messageWindow;
   const listRef = useRef<FlatList<Message>>(null);
-  const contentRef = useRef<View>(null);
+
   const [viewportHeight, setViewportHeight] = useState(0);
   // A list mounted for a jump stays invisible until it has scrolled to its target.
   const [isPositioned, setIsPositioned] = useState(pendingJump === null);
@@ -69,8 +66,8 @@ export function MessageList({
 
   const scrollToRow = useCallback(
     (row: View) => {
-      if (!contentRef.current) return;
-      row.measureLayout(contentRef.current, (_x, rowOffset, _width, rowHeight) => {
+      if (!listRef.current) return;
+      row.measureLayout(getContentView(listRef.current), (_x, rowOffset, _width, rowHeight) => {
         // Centres the row, or shows its top when it is taller than the list.
         const gapAbove = Math.max((viewportHeight - rowHeight) / 2, 0);
         const offset = Math.max(rowOffset + rowHeight + gapAbove - viewportHeight, 0);
@@ -102,7 +99,7 @@ export function MessageList({
     <FlatList
       ref={listRef}
       testID="timeline"
-      innerViewRef={contentRef as RefObject<View>}
+
       inverted
       data={messages}
       renderItem={renderRow}

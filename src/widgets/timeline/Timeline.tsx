@@ -30,7 +30,7 @@ export function Timeline({ chat, jumpRequest, editedMessageId, handlers }: Timel
     pageSize,
     jumpRequest,
   );
-  const window = query.data;
+  const messageWindow = query.data;
   const listRef = useRef<MessageListHandle>(null);
   const [isScrolledAway, setIsScrolledAway] = useState(false);
   const finishJump = useCallback(() => setPendingJump(null), [setPendingJump]);
@@ -38,7 +38,7 @@ export function Timeline({ chat, jumpRequest, editedMessageId, handlers }: Timel
   function showNewest() {
     loadNewest();
     setIsScrolledAway(false);
-    if (!window?.hasNewer) listRef.current?.scrollToNewest();
+    if (!messageWindow?.hasNewer) listRef.current?.scrollToNewest();
   }
 
   const handleChange = useEffectEvent((change: DataChange) => {
@@ -47,7 +47,8 @@ export function Timeline({ chat, jumpRequest, editedMessageId, handlers }: Timel
   useEffect(() => changes.subscribe((change) => handleChange(change)), [changes]);
 
   // The list holds its position when a row is added, which would leave a new note out of sight.
-  const newestId = window && isNewestRange(window.range) ? window.messages[0]?.id : undefined;
+  const newestId =
+    messageWindow && isNewestRange(messageWindow.range) ? messageWindow.messages[0]?.id : undefined;
   useEffect(() => {
     if (!newestId) return;
     const frame = requestAnimationFrame(() => listRef.current?.scrollToNewest());
@@ -57,21 +58,21 @@ export function Timeline({ chat, jumpRequest, editedMessageId, handlers }: Timel
   function handleScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
     const distanceToOldest = contentSize.height - layoutMeasurement.height - contentOffset.y;
     setIsScrolledAway(contentOffset.y > SCROLLED_AWAY_OFFSET);
-    if (window?.hasNewer && contentOffset.y < Math.min(screenHeight, distanceToOldest))
+    if (messageWindow?.hasNewer && contentOffset.y < Math.min(screenHeight, distanceToOldest))
       loadPage('newer');
     else if (contentOffset.y > 0 && distanceToOldest < screenHeight) loadPage('older');
   }
 
-  if (!window) return <QueryFallback query={query} />;
-  if (window.messages.length === 0)
+  if (!messageWindow) return <QueryFallback query={query} />;
+  if (messageWindow.messages.length === 0)
     return <Notice icon="chat" title={strings.notes.emptyTitle} body={strings.notes.emptyBody} />;
   return (
     <View style={styles.timeline}>
       <NoteHandlersContext value={handlers}>
         <MessageList
-          key={window.generation}
+          key={messageWindow.generation}
           ref={listRef}
-          window={window}
+          messageWindow={messageWindow}
           maxRowCount={getMaxWindowSize(pageSize)}
           chatColor={chat.color}
           editedMessageId={editedMessageId}
@@ -80,7 +81,7 @@ export function Timeline({ chat, jumpRequest, editedMessageId, handlers }: Timel
           onScroll={handleScroll}
         />
       </NoteHandlersContext>
-      {(isScrolledAway || window.hasNewer) && (
+      {(isScrolledAway || messageWindow.hasNewer) && (
         <IconButton
           icon="down"
           label={strings.notes.jumpToNewest}

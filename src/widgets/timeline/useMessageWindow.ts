@@ -37,7 +37,7 @@ export function useMessageWindow(
     // Rows shift position between reads, so each row compares its own message instead.
     structuralSharing: false,
   });
-  const window = query.data;
+  const messageWindow = query.data;
 
   function requestRange(range: WindowRange, isDisjoint: boolean) {
     setRequest((current) => ({
@@ -51,7 +51,7 @@ export function useMessageWindow(
       .read((sql) => requireMessage(sql, jump.messageId))
       .then((target) => {
         const isLoaded =
-          !query.isPlaceholderData && window?.messages.some(({ id }) => id === target.id);
+          !query.isPlaceholderData && messageWindow?.messages.some(({ id }) => id === target.id);
         if (!isLoaded) requestRange(getRangeAround(target.sortKey, pageSize), true);
         setPendingJump(jump);
       })
@@ -69,10 +69,10 @@ export function useMessageWindow(
     /** A jump whose target is loaded or loading, and has not been scrolled to yet. */
     pendingJump,
     setPendingJump,
-    loadNewest: () => requestRange(getNewestRange(pageSize), window?.hasNewer ?? false),
+    loadNewest: () => requestRange(getNewestRange(pageSize), messageWindow?.hasNewer ?? false),
     loadPage(direction: 'older' | 'newer') {
-      if (!window || query.isPlaceholderData || pendingJump) return;
-      const range = getShiftedRange(window, direction, pageSize);
+      if (!messageWindow || query.isPlaceholderData || pendingJump) return;
+      const range = getShiftedRange(messageWindow, direction, pageSize);
       if (range) requestRange(range, false);
     },
   };

@@ -28,17 +28,17 @@ export function getRangeAround(sortKey: number, pageSize: number): WindowRange {
 
 /** Adds a page at one end and drops what exceeds the limit at the other. Null at the chat's end. */
 export function getShiftedRange(
-  window: MessageWindow,
+  messageWindow: MessageWindow,
   direction: 'older' | 'newer',
   pageSize: number,
 ): WindowRange | null {
-  const keptCount = Math.min(window.messages.length, getMaxWindowSize(pageSize) - pageSize);
-  const newest = window.messages[0];
-  const oldest = window.messages.at(-1);
-  if (direction === 'older' && oldest && window.precedingCreatedAt !== null) {
+  const keptCount = Math.min(messageWindow.messages.length, getMaxWindowSize(pageSize) - pageSize);
+  const newest = messageWindow.messages[0];
+  const oldest = messageWindow.messages.at(-1);
+  if (direction === 'older' && oldest && messageWindow.precedingCreatedAt !== null) {
     return { pivotKey: oldest.sortKey - 1, olderCount: pageSize, newerCount: keptCount };
   }
-  if (direction === 'newer' && newest && window.hasNewer) {
+  if (direction === 'newer' && newest && messageWindow.hasNewer) {
     return { pivotKey: newest.sortKey, olderCount: keptCount, newerCount: pageSize };
   }
   return null;

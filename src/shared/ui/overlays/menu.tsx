@@ -1,5 +1,5 @@
 import type { ComponentProps } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import type { Action } from '../Button';
 import { OptionRow } from '../OptionRow';
 import { showOverlay } from './overlayStack';
@@ -11,6 +11,7 @@ export interface MenuAction extends Action {
 
 /** Opens in the lower corner, within reach of the thumb and just above the composer. */
 export function showMenu(label: string, actions: MenuAction[]): void {
+  Keyboard.dismiss();
   showOverlay((close) => (
     <Popup label={label} onDismiss={close} style={styles.menu}>
       <View role="menu">

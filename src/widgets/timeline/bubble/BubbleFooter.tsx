@@ -21,9 +21,10 @@ export function BubbleFooter({ message }: { message: Message }) {
   const reminderTone = reminder?.state === 'fired' ? 'muted' : 'normal';
   const labelParts = [
     strings.notes.actions,
-    progress,
     pinnedAt !== null && strings.notes.pinned,
-    reminder && strings.reminders.stateLabels[reminder.state](reminderTime),
+    reminder && strings.reminders.stateLabels[reminder.state],
+    progress,
+    reminderTime,
     editedAt !== null && strings.notes.edited,
     time,
   ];

@@ -24,11 +24,10 @@ export function MediaGrid({ message, media }: { message: Message; media: Attachm
   const hiddenCount = media.length - tiles.length;
 
   function renderTile(attachment: Attachment) {
-    const kindLabel = strings.attachments.kinds[attachment.kind === 'video' ? 'video' : 'image'];
     return (
       <Touchable
         key={attachment.id}
-        aria-label={`${kindLabel} ${attachment.fileName}`}
+
         feedback="fade"
         onPress={() => handlers.openMedia(message, media.indexOf(attachment))}
         onLongPress={() => handlers.showActions(message.id)}
