@@ -4,7 +4,7 @@ import {
   getNextSortKey,
   insertAttachments,
   parseSource,
-  saveMessages,
+  insertMessages,
   type Attachment,
   type StoredMessage,
 } from '../../src/entities/message';
@@ -118,7 +118,7 @@ export async function generateNotes(
       })),
     );
     await database.write(async (sql) => {
-      await saveMessages(sql, messages);
+      await insertMessages(sql, messages);
       await insertAttachments(sql, storedPhotos);
     });
     hooks.onProgress?.(offset + messages.length);

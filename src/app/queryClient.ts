@@ -21,13 +21,7 @@ function listAffectedKeys(change: DataChange): QueryKey[] {
     case 'tray-changed':
       return [queryKeys.tray(change.chatId), chatList, storageUsage];
     case 'note-added':
-      return [
-        queryKeys.timeline(change.chatId),
-        queryKeys.tray(change.chatId),
-        chatList,
-        search,
-        storageUsage,
-      ];
+      return [queryKeys.timeline(change.chatId), chatList, search, storageUsage];
     case 'pins-changed':
       return [queryKeys.notes(change.chatId), chatList];
     case 'note-changed':

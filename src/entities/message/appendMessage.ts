@@ -1,7 +1,7 @@
 import type { SqlExecutor } from '../../shared/db';
 import { findMessage, getNextSortKey } from './reads';
 import type { StoredMessage } from './types';
-import { saveMessages } from './writes';
+import { insertMessages } from './writes';
 
 type NewMessage = Omit<StoredMessage, 'sortKey' | 'editedAt' | 'pinnedAt' | 'deleted'>;
 
@@ -10,7 +10,7 @@ export async function appendMessage(sql: SqlExecutor, message: NewMessage): Prom
   const parent = message.replyToId === null ? null : await findMessage(sql, message.replyToId);
   const replyToId = parent?.chatId === message.chatId ? parent.id : null;
   const sortKey = await getNextSortKey(sql, message.createdAt);
-  await saveMessages(sql, [
+  await insertMessages(sql, [
     { ...message, replyToId, sortKey, editedAt: null, pinnedAt: null, deleted: false },
   ]);
 }

@@ -49,6 +49,9 @@ export async function requireMessage(sql: SqlExecutor, messageId: string): Promi
   return message;
 }
 
+/** A `pivotKey` after every message. */
+export const NEWEST_KEY = Number.MAX_SAFE_INTEGER;
+
 export interface WindowRange {
   pivotKey: number;
   /** How many messages to read at or before `pivotKey`. */
@@ -76,11 +79,14 @@ export async function readMessageWindow(
     'WHERE chat_id = ? AND deleted = 0 AND sort_key <= ? ORDER BY sort_key DESC LIMIT ?',
     [chatId, pivotKey, olderCount + 1],
   );
-  const newer = await selectMessages(
-    sql,
-    'WHERE chat_id = ? AND deleted = 0 AND sort_key > ? ORDER BY sort_key LIMIT ?',
-    [chatId, pivotKey, newerCount + 1],
-  );
+  const newer =
+    pivotKey === NEWEST_KEY
+      ? []
+      : await selectMessages(
+          sql,
+          'WHERE chat_id = ? AND deleted = 0 AND sort_key > ? ORDER BY sort_key LIMIT ?',
+          [chatId, pivotKey, newerCount + 1],
+        );
   return {
     messages: [...newer.slice(0, newerCount).reverse(), ...older.slice(0, olderCount)],
     hasNewer: newer.length > newerCount,

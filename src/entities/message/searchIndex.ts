@@ -4,12 +4,19 @@ import { formatShownText, type ParsedLine } from './content';
 import type { StoredMessage } from './types';
 
 // FTS5's trigram tokenizer cannot match two characters, which is a whole word in Chinese. So the
-// index holds each note's 2- and 3-grams as tokens, and instr() confirms every candidate.
+// index holds each note's 2-, 3- and 4-grams as tokens, and instr() confirms every candidate.
 
 export const MAX_SEARCH_RESULTS = 200;
-const MIN_QUERY_LENGTH = 2;
-const MAX_QUERY_TOKENS = 16;
+const NGRAM_SIZES = [2, 3, 4];
+const MIN_QUERY_LENGTH = Math.min(...NGRAM_SIZES);
+const MAX_NGRAM_SIZE = Math.max(...NGRAM_SIZES);
+const MAX_QUERY_TOKENS = 12;
 const PRIVATE_USE_START = 0xe000;
+
+export interface ParsedMessage {
+  message: StoredMessage;
+  lines: ParsedLine[];
+}
 
 export interface SearchHit {
   messageId: string;
@@ -39,32 +46,28 @@ function getChatToken(chatId: string): string {
   return encodeSeparators(`chat${chatId}`);
 }
 
-/** Replaces the messages' search entries. A soft-deleted message gets none. */
-export async function indexMessages(
-  sql: SqlExecutor,
-  parsedMessages: { message: StoredMessage; lines: ParsedLine[] }[],
-): Promise<void> {
-  const entries = parsedMessages
-    .filter(({ message }) => !message.deleted)
-    .map(({ message, lines }) => {
-      const fileNames = message.attachments.map((attachment) => attachment.fileName);
-      const shown = [formatShownText(lines), ...fileNames].join('\n').trim();
-      const folded = foldText(shown);
-      const tokens = [
-        getChatToken(message.chatId),
-        ...listNgrams(folded, 2),
-        ...listNgrams(folded, 3),
-      ];
-      return { sortKey: message.sortKey, shown, folded, tokens: tokens.join(' ') };
-    });
-  const entriesJson = JSON.stringify(entries);
+function createSearchEntry({ message, lines }: ParsedMessage) {
+  const { id, chatId, createdAt, sortKey, attachments } = message;
+  const text = [formatShownText(lines), ...attachments.map(({ fileName }) => fileName)]
+    .join('\n')
+    .trim();
+  const hit: SearchHit = { messageId: id, chatId, createdAt, text };
+  const folded = foldText(text);
+  const tokens = [getChatToken(chatId), ...NGRAM_SIZES.flatMap((size) => listNgrams(folded, size))];
+  return { sortKey, hit, folded, tokens: tokens.join(' ') };
+}
 
-  await sql.execute('DELETE FROM search_texts WHERE sort_key IN (SELECT value FROM json_each(?))', [
-    JSON.stringify(parsedMessages.map(({ message }) => message.sortKey)),
-  ]);
+/** A soft-deleted message gets no entry. */
+export async function insertSearchEntries(
+  sql: SqlExecutor,
+  parsedMessages: ParsedMessage[],
+): Promise<void> {
+  const entriesJson = JSON.stringify(
+    parsedMessages.filter(({ message }) => !message.deleted).map(createSearchEntry),
+  );
   await sql.execute(
-    `INSERT INTO search_texts (sort_key, folded, shown)
-     SELECT value ->> 'sortKey', value ->> 'folded', value ->> 'shown' FROM json_each(?)`,
+    `INSERT INTO search_texts (sort_key, folded, hit)
+     SELECT value ->> 'sortKey', value ->> 'folded', value ->> 'hit' FROM json_each(?)`,
     [entriesJson],
   );
   await sql.execute(
@@ -72,6 +75,18 @@ export async function indexMessages(
      SELECT value ->> 'sortKey', value ->> 'tokens' FROM json_each(?)`,
     [entriesJson],
   );
+}
+
+export function deleteSearchEntry(sql: SqlExecutor, sortKey: number): Promise<void> {
+  return sql.execute('DELETE FROM search_texts WHERE sort_key = ?', [sortKey]);
+}
+
+/** Neighbouring n-grams match nearly the same notes, so every second one is enough. */
+function listQueryTokens(foldedQuery: string): string[] {
+  const ngrams = listNgrams(foldedQuery, Math.min([...foldedQuery].length, MAX_NGRAM_SIZE));
+  return ngrams
+    .filter((_, index) => index % 2 === 0 || index === ngrams.length - 1)
+    .slice(0, MAX_QUERY_TOKENS);
 }
 
 export function isSearchableQuery(query: string): boolean {
@@ -86,16 +101,18 @@ export async function findSearchHits(
 ): Promise<SearchHit[]> {
   if (!isSearchableQuery(query)) return [];
   const folded = foldQuery(query);
-  const tokens = listNgrams(folded, Math.min([...folded].length, 3)).slice(0, MAX_QUERY_TOKENS);
+  const tokens = listQueryTokens(folded);
   if (chatId !== null) tokens.push(getChatToken(chatId));
 
-  return sql.selectAll(
-    `SELECT id AS messageId, chat_id AS chatId, created_at AS createdAt, shown AS text
-     FROM search_index
-     CROSS JOIN search_texts ON search_texts.sort_key = search_index.rowid
-     CROSS JOIN messages ON messages.sort_key = search_index.rowid
-     WHERE search_index MATCH ? AND instr(folded, ?) > 0
-     ORDER BY search_index.rowid DESC LIMIT ${MAX_SEARCH_RESULTS}`,
+  // One JSON value crosses the driver faster than 200 rows.
+  const row = await sql.selectOne<{ json: string | null }>(
+    `SELECT group_concat(hit) AS json FROM (
+       SELECT hit FROM search_index
+       CROSS JOIN search_texts ON search_texts.sort_key = search_index.rowid
+       WHERE search_index MATCH ? AND instr(folded, ?) > 0
+       ORDER BY search_index.rowid DESC LIMIT ${MAX_SEARCH_RESULTS}
+     )`,
     [tokens.map((token) => `"${token}"`).join(' '), folded],
   );
+  return JSON.parse(`[${row?.json ?? ''}]`) as SearchHit[];
 }

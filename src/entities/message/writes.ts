@@ -1,50 +1,66 @@
 import type { SqlExecutor } from '../../shared/db';
 import { parseContentLines } from './content';
-import { indexMessages } from './searchIndex';
+import { deleteSearchEntry, insertSearchEntries, type ParsedMessage } from './searchIndex';
 import { summarizeMessage } from './summary';
 import type { StoredMessage } from './types';
 
-/**
- * Inserts or replaces messages with their checklists and everything derived from their content:
- * summary, first link and search entry. Attachment rows are the caller's to write.
- */
-export async function saveMessages(sql: SqlExecutor, messages: StoredMessage[]): Promise<void> {
-  const parsedMessages = messages.map((message) => ({
-    message,
-    lines: parseContentLines(message),
-  }));
-  const rowsJson = JSON.stringify(
-    parsedMessages.map(({ message, lines }) => ({
-      ...message,
-      linkUrl: lines.flatMap((line) => line.spans).find((span) => span.isLink)?.text,
-      summary: message.deleted ? null : summarizeMessage(lines, message.attachments),
-    })),
+function parseMessage(message: StoredMessage): ParsedMessage {
+  return { message, lines: parseContentLines(message) };
+}
+
+function addDerivedColumns({ message, lines }: ParsedMessage) {
+  return {
+    ...message,
+    linkUrl: lines.flatMap((line) => line.spans).find((span) => span.isLink)?.text ?? null,
+    summary: message.deleted ? null : JSON.stringify(summarizeMessage(lines, message.attachments)),
+  };
+}
+
+async function insertItems(sql: SqlExecutor, messages: StoredMessage[]): Promise<void> {
+  const rows = messages.flatMap(({ id, items }) =>
+    items.map((item) => ({ ...item, messageId: id })),
   );
+  if (rows.length === 0) return;
+  await sql.execute(
+    `INSERT INTO checklist_items (message_id, position, id, done, text)
+     SELECT value ->> 'messageId', value ->> 'position', value ->> 'id', value ->> 'done',
+       value ->> 'text'
+     FROM json_each(?)`,
+    [JSON.stringify(rows)],
+  );
+}
+
+/** Also writes checklists and search entries. Attachment rows are the caller's to write. */
+export async function insertMessages(sql: SqlExecutor, messages: StoredMessage[]): Promise<void> {
+  const parsedMessages = messages.map(parseMessage);
   await sql.execute(
     `INSERT INTO messages (sort_key, id, chat_id, created_at, edited_at, reply_to_id, pinned_at,
        deleted, link_url, summary, body)
      SELECT value ->> 'sortKey', value ->> 'id', value ->> 'chatId', value ->> 'createdAt',
        value ->> 'editedAt', value ->> 'replyToId', value ->> 'pinnedAt', value ->> 'deleted',
        value ->> 'linkUrl', value ->> 'summary', value ->> 'body'
-     FROM json_each(?) WHERE true
-     ON CONFLICT (id) DO UPDATE SET chat_id = excluded.chat_id, edited_at = excluded.edited_at,
-       reply_to_id = excluded.reply_to_id, pinned_at = excluded.pinned_at,
-       deleted = excluded.deleted, link_url = excluded.link_url, summary = excluded.summary,
-       body = excluded.body`,
-    [rowsJson],
+     FROM json_each(?)`,
+    [JSON.stringify(parsedMessages.map(addDerivedColumns))],
   );
+  await insertItems(sql, messages);
+  await insertSearchEntries(sql, parsedMessages);
+}
+
+/** Overwrites an existing message, its checklist and its search entry. */
+export async function replaceMessage(sql: SqlExecutor, message: StoredMessage): Promise<void> {
+  const parsedMessage = parseMessage(message);
+  const { id, chatId, editedAt, replyToId, pinnedAt, deleted, linkUrl, summary, body } =
+    addDerivedColumns(parsedMessage);
   await sql.execute(
-    "DELETE FROM checklist_items WHERE message_id IN (SELECT value ->> 'id' FROM json_each(?))",
-    [rowsJson],
+    `UPDATE messages SET chat_id = ?, edited_at = ?, reply_to_id = ?, pinned_at = ?, deleted = ?,
+       link_url = ?, summary = ?, body = ?
+     WHERE id = ?`,
+    [chatId, editedAt, replyToId, pinnedAt, Number(deleted), linkUrl, summary, body, id],
   );
-  await sql.execute(
-    `INSERT INTO checklist_items (message_id, position, id, done, text)
-     SELECT message.value ->> 'id', item.value ->> 'position', item.value ->> 'id',
-       item.value ->> 'done', item.value ->> 'text'
-     FROM json_each(?) AS message, json_each(message.value, '$.items') AS item`,
-    [rowsJson],
-  );
-  await indexMessages(sql, parsedMessages);
+  await sql.execute('DELETE FROM checklist_items WHERE message_id = ?', [id]);
+  await insertItems(sql, [message]);
+  await deleteSearchEntry(sql, message.sortKey);
+  await insertSearchEntries(sql, [parsedMessage]);
 }
 
 /** Resolves to the message's chat id, or to null when the item no longer exists. */

@@ -2,6 +2,11 @@ import { filterUsedSortKeys, locateMessages, type MessageLocation } from '../../
 import type { SqlExecutor } from '../../shared/db';
 import type { BackupNote } from './format';
 
+export interface PreparedNote extends BackupNote {
+  /** Whether the note takes over its own soft-deleted row. */
+  hasTombstone: boolean;
+}
+
 async function locateNotesAndParents(
   sql: SqlExecutor,
   notes: BackupNote[],
@@ -30,7 +35,7 @@ export async function filterMissingNotes(
 export async function prepareMissingNotes(
   sql: SqlExecutor,
   notes: BackupNote[],
-): Promise<BackupNote[]> {
+): Promise<PreparedNote[]> {
   const locations = await locateNotesAndParents(sql, notes);
   const usedSortKeys = new Set(
     await filterUsedSortKeys(
@@ -49,14 +54,20 @@ export async function prepareMissingNotes(
     return sortKey;
   }
 
-  const preparedNotes: BackupNote[] = [];
+  const preparedNotes: PreparedNote[] = [];
   for (const note of notes) {
     const location = locations.get(note.id);
     if (!isNoteMissing(note, location)) continue;
     const chatId = location?.chatId ?? note.chatId;
     const sortKey = location?.sortKey ?? (await claimSortKey(note.sortKey));
     const hasParent = note.replyToId !== null && locations.get(note.replyToId)?.chatId === chatId;
-    preparedNotes.push({ ...note, chatId, sortKey, replyToId: hasParent ? note.replyToId : null });
+    preparedNotes.push({
+      ...note,
+      chatId,
+      sortKey,
+      replyToId: hasParent ? note.replyToId : null,
+      hasTombstone: location !== undefined,
+    });
     locations.set(note.id, { id: note.id, chatId, sortKey, deleted: note.deleted ? 1 : 0 });
   }
   return preparedNotes;

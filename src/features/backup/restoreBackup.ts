@@ -4,7 +4,8 @@ import {
   deleteIfUnreferenced,
   getAbsolutePath,
   insertAttachments,
-  saveMessages,
+  insertMessages,
+  replaceMessage,
   writeAttachmentFiles,
   writeDraft,
   type Attachment,
@@ -19,10 +20,9 @@ import {
   runInTemporaryDirectory,
   scaleProgress,
   type BackupAttachment,
-  type BackupNote,
   type Manifest,
 } from './format';
-import { filterMissingNotes, prepareMissingNotes } from './mergeNotes';
+import { filterMissingNotes, prepareMissingNotes, type PreparedNote } from './mergeNotes';
 import { openArchive, type VerifiedArchive } from './readArchive';
 
 export interface RestoreReport {
@@ -72,7 +72,7 @@ function relocateAttachment(attachment: BackupAttachment, pathMap: PathMap): Att
 
 async function insertNotes(
   sql: SqlExecutor,
-  notes: BackupNote[],
+  notes: PreparedNote[],
   pathMap: PathMap,
   now: number,
 ): Promise<void> {
@@ -80,7 +80,13 @@ async function insertNotes(
     ...note,
     attachments: note.attachments.map((attachment) => relocateAttachment(attachment, pathMap)),
   }));
-  await saveMessages(sql, messages);
+  await insertMessages(
+    sql,
+    messages.filter((message) => !message.hasTombstone),
+  );
+  for (const message of messages.filter(({ hasTombstone }) => hasTombstone)) {
+    await replaceMessage(sql, message);
+  }
   await insertAttachments(
     sql,
     messages.flatMap(({ id, attachments }) =>

@@ -6,8 +6,8 @@ import {
   hasText,
   pinMessage,
   readDraft,
+  replaceMessage,
   requireMessage,
-  saveMessages,
   sweepUnownedFiles,
   unpinMessage,
   writeDraft,
@@ -57,7 +57,7 @@ export async function moveNote(
 ): Promise<void> {
   const sourceChatId = await database.write(async (sql) => {
     const message = await requireMessage(sql, messageId);
-    await saveMessages(sql, [{ ...message, chatId: targetChatId, replyToId: null }]);
+    await replaceMessage(sql, { ...message, chatId: targetChatId, replyToId: null });
     await detachReplies(sql, messageId);
     await releaseReferences(sql, message);
     return message.chatId;
@@ -70,7 +70,7 @@ export async function moveNote(
 async function eraseMessage(sql: SqlExecutor, message: Message): Promise<void> {
   await markReminderCancelled(sql, message.id);
   await deleteAttachmentRows(sql, message.attachments);
-  await saveMessages(sql, [{ ...message, ...TOMBSTONE_FIELDS }]);
+  await replaceMessage(sql, { ...message, ...TOMBSTONE_FIELDS });
   await deleteIfUnreferenced(sql, message.id);
   await releaseReferences(sql, message);
 }
@@ -106,6 +106,6 @@ export function deleteNoteAttachment(
       sql,
       message.attachments.filter(({ id }) => id === attachmentId),
     );
-    await saveMessages(sql, [{ ...message, attachments }]);
+    await replaceMessage(sql, { ...message, attachments });
   });
 }

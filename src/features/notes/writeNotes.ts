@@ -5,8 +5,8 @@ import {
   hasText,
   listDraftAttachments,
   parseSource,
+  replaceMessage,
   requireMessage,
-  saveMessages,
   transferDraftAttachments,
   writeDraft,
   type Attachment,
@@ -30,7 +30,7 @@ export async function sendNote(
 ): Promise<string> {
   const content = parseSource(source);
   const id = createId();
-  await database.write(async (sql) => {
+  const hasAttachments = await database.write(async (sql) => {
     const attachments = await listDraftAttachments(sql, chatId);
     requireContent(content, attachments);
     await appendMessage(sql, {
@@ -41,9 +41,11 @@ export async function sendNote(
       attachments,
       createdAt: clock.now(),
     });
-    await transferDraftAttachments(sql, chatId, id);
+    if (attachments.length > 0) await transferDraftAttachments(sql, chatId, id);
     await writeDraft(sql, chatId, EMPTY_DRAFT);
+    return attachments.length > 0;
   });
+  if (hasAttachments) changes.publish({ type: 'tray-changed', chatId });
   changes.publish({ type: 'note-added', chatId });
   return id;
 }
@@ -63,9 +65,11 @@ export async function updateNoteContent(
     const content = transformContent(message);
     requireContent(content, message.attachments);
     const isTextChanged = formatSource(clearTicks(content)) !== formatSource(clearTicks(message));
-    await saveMessages(sql, [
-      { ...message, ...content, editedAt: isTextChanged ? clock.now() : message.editedAt },
-    ]);
+    await replaceMessage(sql, {
+      ...message,
+      ...content,
+      editedAt: isTextChanged ? clock.now() : message.editedAt,
+    });
     return message.chatId;
   });
   changes.publish({ type: 'note-changed', chatId });

@@ -92,7 +92,7 @@ const VERSION_1 = [
   `CREATE TABLE search_texts (
     sort_key INTEGER PRIMARY KEY REFERENCES messages (sort_key) ON DELETE CASCADE,
     folded TEXT NOT NULL,
-    shown TEXT NOT NULL
+    hit TEXT NOT NULL
   ) STRICT`,
   `CREATE VIRTUAL TABLE search_index USING fts5 (
     tokens, tokenize = 'ascii', detail = none, content = '', contentless_delete = 1

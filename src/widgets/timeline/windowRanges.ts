@@ -1,6 +1,5 @@
-import type { MessageWindow, WindowRange } from '../../entities/message';
+import { NEWEST_KEY, type MessageWindow, type WindowRange } from '../../entities/message';
 
-const NEWEST_KEY = Number.MAX_SAFE_INTEGER;
 const PAGES_PER_WINDOW = 5;
 const MIN_PAGE_SIZE = 16;
 /** Less than the shortest bubble, so that one page always overfills the screen. */
