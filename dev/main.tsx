@@ -38,8 +38,9 @@ function acquireDatabaseLock(): Promise<void> {
 document.addEventListener(
   'scroll',
   ({ target }) => {
-    if (target instanceof HTMLElement && target.dataset.testid === 'timeline')
+    if (target instanceof HTMLElement && target.dataset.testid === 'timeline') {
       target.scrollTop ||= 1;
+    }
   },
   { capture: true },
 );

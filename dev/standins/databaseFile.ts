@@ -34,8 +34,9 @@ export function createDatabaseFile(): DatabaseFile {
       await callWorker('open');
       return {
         async execute(sql, parameters) {
-          if (sql === 'COMMIT' && useSimulator.getState().isDiskFull)
+          if (sql === 'COMMIT' && useSimulator.getState().isDiskFull) {
             throw new Error('SQLITE_FULL: database or disk is full');
+          }
           return callWorker('execute', sql, parameters);
         },
         close: async () => await callWorker('close'),
@@ -45,8 +46,9 @@ export function createDatabaseFile(): DatabaseFile {
     getSize: async () => null,
     async copyTo(directory) {
       const exportedFiles = await callWorker('exportFiles');
-      for (const { name, bytes } of exportedFiles)
+      for (const { name, bytes } of exportedFiles) {
         await writeBlob(directory + name, new Blob([bytes.slice()]));
+      }
       return exportedFiles.map(({ name }) => directory + name);
     },
   };

@@ -13,8 +13,9 @@ function getParentPath(path: string): string {
 
 async function openDirectory(path: string, create = false): Promise<FileSystemDirectoryHandle> {
   let directory = await navigator.storage.getDirectory();
-  for (const name of path.split('/').filter(Boolean))
+  for (const name of path.split('/').filter(Boolean)) {
     directory = await directory.getDirectoryHandle(name, { create });
+  }
   return directory;
 }
 
@@ -64,8 +65,9 @@ export const fileSystem: FileSystem = {
   },
   async listDirectory(path) {
     const names: string[] = [];
-    for await (const name of (await resolveMissingAsNull(openDirectory(path)))?.keys() ?? [])
+    for await (const name of (await resolveMissingAsNull(openDirectory(path)))?.keys() ?? []) {
       names.push(name);
+    }
     return names;
   },
   copyFile: async (source, targetPath) =>

@@ -37,8 +37,9 @@ async function chooseFiles(accept: string, multiple: boolean): Promise<PickedFil
 }
 
 async function captureFile(accept: string): Promise<PickedFile[]> {
-  if (!useSimulator.getState().cameraAllowed)
+  if (!useSimulator.getState().cameraAllowed) {
     throw new PermissionDeniedError('Camera permission is denied');
+  }
   return chooseFiles(accept, false);
 }
 

@@ -42,8 +42,9 @@ export const system: OperatingSystem = {
 
 export const shareSheet: ShareSheet = {
   async share(text, files) {
-    if (files.length > 1 && useSimulator.getState().refusesMultipleFiles)
+    if (files.length > 1 && useSimulator.getState().refusesMultipleFiles) {
       throw new Error(`The target refused ${files.length} files`);
+    }
     useSimulator.setState({ lastShare: { action: 'share', text, files } });
   },
   async openFile(file) {

@@ -21,8 +21,9 @@ export function VideoPlayer({
     else videoRef.current?.play().catch(console.info);
   }, [paused]);
   useEffect(() => {
-    if (seekRequest && videoRef.current)
+    if (seekRequest && videoRef.current) {
       videoRef.current.currentTime = seekRequest.positionMs / 1000;
+    }
   }, [seekRequest]);
 
   return (

@@ -36,10 +36,12 @@ export function createZipArchiver(
     async extractArchive(archivePath, directory, onProgress) {
       const entries = await readEntries(archivePath);
       for (const [index, entry] of entries.entries()) {
-        if (entry.filename.split('/').includes('..'))
+        if (entry.filename.split('/').includes('..')) {
           throw new Error(`Unsafe entry path ${entry.filename}`);
-        if (!entry.directory)
+        }
+        if (!entry.directory) {
           await writeBlob(`${directory}/${entry.filename}`, await entry.getData(new BlobWriter()));
+        }
         onProgress((index + 1) / entries.length);
       }
     },

@@ -41,10 +41,11 @@ export function DataGate({ runtime, children }: PropsWithChildren<{ runtime: Run
   );
   useEffect(() => (context ? startMaintenance(context) : undefined), [context]);
 
-  if (problem)
+  if (problem) {
     return (
       <DatabaseProblemScreen runtime={runtime} problem={problem} onRetry={() => setProblem(null)} />
     );
+  }
   if (!context) return null;
   return (
     <AppContextProvider value={context}>

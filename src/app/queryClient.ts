@@ -56,8 +56,10 @@ async function refreshMessage(
 
 /** Re-reads only what `change` can have affected. */
 export function refreshQueries(client: QueryClient, context: AppContext, change: DataChange): void {
-  for (const queryKey of listAffectedKeys(change))
+  for (const queryKey of listAffectedKeys(change)) {
     client.invalidateQueries({ queryKey }).catch(context.logError);
-  if (change.type === 'checklist-ticked')
+  }
+  if (change.type === 'checklist-ticked') {
     refreshMessage(client, context, change.chatId, change.messageId).catch(context.logError);
+  }
 }

@@ -42,8 +42,9 @@ export function createRuntime(services: Services) {
     reportCrash(services.crashReporter, error, isFatal),
   );
   services.scheduler.setEventListener(async (event) => {
-    if (event.type === 'pressed')
+    if (event.type === 'pressed') {
       pressedNotification.setState({ request: { messageId: event.messageId } });
+    }
     await getContext()
       .then((context) => applyNotificationEvent(context, event))
       .catch(logError);

@@ -17,8 +17,9 @@ function findChromium() {
   );
   const executablePath =
     process.env.CHROMIUM_PATH || [...candidates, ...USUAL_PATHS].find(existsSync);
-  if (!executablePath)
+  if (!executablePath) {
     throw new Error('Chromium was not found. Install it, or set CHROMIUM_PATH to its executable.');
+  }
   return executablePath;
 }
 

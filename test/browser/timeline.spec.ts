@@ -1,6 +1,6 @@
 import { expect, test } from './fixtures';
 
-const MAX_MOUNTED_NOTES = 85;
+const MAX_MOUNTED_NOTES = 78;
 
 /** Scrolls in steps, and returns how far a visible note ever strayed from the step. */
 function measureScrollDrift(page, stepPixels, stepCount) {
@@ -87,4 +87,18 @@ test.describe('in a long chat', () => {
     await app.pressButton('Send');
     await expect(app.getNote('Fresh note')).toBeInViewport({ ratio: 1 });
   });
+});
+
+test('a chat of one-line notes fills a tall screen and reaches its first note', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 430, height: 960 });
+  await app.openNewChat();
+  for (let index = 0; index < 14; index += 1) {
+    await app.getField('Note').fill(`note ${index}.`);
+    await app.pressButton('Send');
+    await expect(app.getNote(`note ${index}.`)).toBeInViewport({ ratio: 1 });
+  }
+  await expect(app.getNote('note 0.')).toBeAttached();
 });

@@ -52,8 +52,9 @@ const ACTIONS = {
 async function createState(reminderCount) {
   const context = await createTestContext();
   const chats = [];
-  for (const name of ['A', 'B', 'C', 'D', 'E'])
+  for (const name of ['A', 'B', 'C', 'D', 'E']) {
     chats.push({ name, id: await createChat(context, name) });
+  }
   const notes = [];
   for (let index = 0; index < reminderCount; index += 1) {
     const chat = chats[index % chats.length];

@@ -24,8 +24,9 @@ export function createMemoryFileSystem() {
     getSize: async (path) => contents.get(path)?.length ?? null,
     getFreeSpace: async () => files.freeSpace,
     async makeDirectory(path) {
-      for (let parent = path; !directories.has(parent); parent = posix.dirname(parent))
+      for (let parent = path; !directories.has(parent); parent = posix.dirname(parent)) {
         directories.add(parent);
+      }
     },
     listDirectory: async (path) =>
       [...directories, ...contents.keys()]
@@ -33,8 +34,9 @@ export function createMemoryFileSystem() {
         .map((entry) => posix.basename(entry)),
     copyFile: async (source, targetPath) => writeBytes(targetPath, readBytes(source)),
     async moveFile(sourcePath, targetPath) {
-      if (!directories.has(posix.dirname(targetPath)))
+      if (!directories.has(posix.dirname(targetPath))) {
         throw new Error(`ENOENT: no directory for ${targetPath}`);
+      }
       contents.set(targetPath, readBytes(sourcePath));
       contents.delete(sourcePath);
     },

@@ -31,8 +31,9 @@ export async function hasFreeSpace(files: FileSystem, sizeBytes: number): Promis
 }
 
 export async function requireFreeSpace(files: FileSystem, sizeBytes: number): Promise<void> {
-  if (!(await hasFreeSpace(files, sizeBytes)))
+  if (!(await hasFreeSpace(files, sizeBytes))) {
     throw new UserFacingError(strings.errors.notEnoughStorage);
+  }
 }
 
 /** Never rejects: a path that cannot be removed is logged and stays listed for the next sweep. */

@@ -66,8 +66,9 @@ export function listContentLines({ body, items }: MessageContent): ContentLine[]
     const { prefix, text } = parseListLine(line);
     return { text, bulletPrefix: prefix, item: null };
   });
-  for (const item of items)
+  for (const item of items) {
     lines.splice(item.position, 0, { text: item.text, bulletPrefix: '', item });
+  }
   return lines;
 }
 

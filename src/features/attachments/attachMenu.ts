@@ -26,9 +26,9 @@ async function attachFiles(
       useImports.setState({ [chatId]: progress }),
     );
   } catch (error) {
-    if (error instanceof PermissionDeniedError)
+    if (error instanceof PermissionDeniedError) {
       showPermissionToast(context, strings.attachments.cameraDenied);
-    else showFailure(context, error);
+    } else showFailure(context, error);
   } finally {
     useImports.setState({ [chatId]: undefined });
   }

@@ -76,8 +76,9 @@ async function addMediaMetadata(
   if (kind === 'file') return attachment;
   const sourcePath = getAbsolutePath(files, attachment.path);
   try {
-    if (kind === 'audio')
+    if (kind === 'audio') {
       return { ...attachment, durationMs: await mediaDecoder.readAudioDurationMs(sourcePath) };
+    }
     const targetPath = getAbsolutePath(files, thumbnailPath);
     // The thumbnail is upright, whereas a picker's dimensions can ignore EXIF rotation.
     const { width, height } = await mediaDecoder.createThumbnail({

@@ -16,11 +16,13 @@ export async function shareContent(
 ): Promise<void> {
   const shareFiles = scope === 'everything' ? shareAllFiles : shareFirstFile;
   const outcome = await shareFiles(context, text, await stageWithProgress(context, attachments));
-  if (outcome === 'first-file')
+  if (outcome === 'first-file') {
     showToast(text ? strings.attachments.sharedFirstAndCopied : strings.attachments.sharedFirst);
+  }
 }
 
 export async function openAttachment(context: AppContext, attachment: Attachment): Promise<void> {
-  for (const file of await stageWithProgress(context, [attachment]))
+  for (const file of await stageWithProgress(context, [attachment])) {
     await context.shareSheet.openFile(file);
+  }
 }

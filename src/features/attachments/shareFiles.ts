@@ -31,8 +31,9 @@ function sanitizeFileName(fileName: string): string {
 /** Each copy gets its own directory, so two files can have the same name. */
 async function stageFile(files: FileSystem, attachment: Attachment): Promise<SharedFile> {
   const sourcePath = getAbsolutePath(files, attachment.path);
-  if ((await files.getSize(sourcePath)) === null)
+  if ((await files.getSize(sourcePath)) === null) {
     throw new UserFacingError(strings.attachments.missing);
+  }
   await requireFreeSpace(files, attachment.sizeBytes);
 
   const directory = `${getShareDirectory(files)}/${createId()}`;

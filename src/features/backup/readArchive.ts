@@ -46,8 +46,9 @@ async function explainFailure<Result>(
 }
 
 async function requireSpaceFor(files: FileSystem, sizeBytes: number): Promise<void> {
-  if (!(await hasFreeSpace(files, sizeBytes)))
+  if (!(await hasFreeSpace(files, sizeBytes))) {
     throw new UserFacingError(strings.backup.tooLarge(formatByteSize(sizeBytes)));
+  }
 }
 
 async function readJson<Value>(
@@ -140,14 +141,16 @@ async function verifyContents(
   await archive.forEachChunk(async (notes) => {
     for (const note of notes) {
       requireUnique(note.id);
-      if (!chatIds.has(note.chatId))
+      if (!chatIds.has(note.chatId)) {
         throw new Error(`Note ${note.id} has unknown chatId ${note.chatId}`);
+      }
       await verifyFiles(note.attachments);
     }
     noteCount += notes.length;
   }, onProgress);
-  if (noteCount !== manifest.noteCount)
+  if (noteCount !== manifest.noteCount) {
     throw new Error(`Found ${noteCount} notes, expected ${manifest.noteCount}`);
+  }
 }
 
 /** Rejects with a message that names the cause if the archive is foreign, damaged or newer. */

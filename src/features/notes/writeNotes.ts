@@ -17,8 +17,9 @@ import { createId, UserFacingError } from '../../shared/lib';
 import { strings } from '../../shared/strings';
 
 function requireContent(content: MessageContent, attachments: Attachment[]): void {
-  if (!hasText(content) && attachments.length === 0)
+  if (!hasText(content) && attachments.length === 0) {
     throw new UserFacingError(strings.notes.contentRequired);
+  }
 }
 
 /** Turns `source` and the chat's tray into a note in one transaction. Resolves to its id. */

@@ -41,8 +41,9 @@ async function loadPreview(
   url: string,
 ): Promise<LinkPreview> {
   const cached = await database.read((sql) => findPreview(sql, url));
-  if (cached && (cached.status === 'ok' || clock.now() - cached.fetchedAt < RETRY_DELAY_MS))
+  if (cached && (cached.status === 'ok' || clock.now() - cached.fetchedAt < RETRY_DELAY_MS)) {
     return cached;
+  }
 
   // Being offline is normal, so a failed fetch is recorded as a status and not logged.
   const metadata = await pageFetcher.fetchPage(url).then(readPageMetadata, () => NO_METADATA);

@@ -19,8 +19,9 @@ function readTags(html: string) {
       isInsideTitle = tagName === 'title';
       if (isInsideTitle) titles.push('');
       const key = (property ?? name)?.toLowerCase();
-      if (tagName === 'meta' && key && content?.trim() && !metaTags.has(key))
+      if (tagName === 'meta' && key && content?.trim() && !metaTags.has(key)) {
         metaTags.set(key, content);
+      }
     },
     ontext(text) {
       if (isInsideTitle) titles[titles.length - 1] += text;

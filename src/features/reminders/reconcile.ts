@@ -76,8 +76,9 @@ async function applySchedule(context: AppContext, rearmAll: boolean): Promise<st
   if (plan.hasFired) changes.publish({ type: 'reminders-changed' });
 
   const cancelledIds: string[] = [];
-  for (const id of plan.strayIds)
+  for (const id of plan.strayIds) {
     await scheduler.cancel(id).then(() => cancelledIds.push(id), logError);
+  }
 
   const armedIds: string[] = [];
   const failedMessageIds: string[] = [];

@@ -92,8 +92,9 @@ async function recordVoiceNote(
   signal: StopSignal,
 ): Promise<RecordingOutcome> {
   const { recorder, files } = context;
-  if ((await recorder.requestPermission()) === 'denied')
+  if ((await recorder.requestPermission()) === 'denied') {
     throw new PermissionDeniedError('Microphone permission is denied');
+  }
   await requireFreeSpace(files, 0);
   await files.makeDirectory(files.cacheDirectory);
   if (signal.isRequested) return (await signal.request) === 'send' ? 'too-short' : 'cancelled';

@@ -40,9 +40,9 @@ export function useRecording(chatId: string, replyToId: string | null, onSent: (
       if (outcome === 'sent') onSent();
       if (outcome === 'too-short') showHint();
     } catch (error) {
-      if (error instanceof PermissionDeniedError)
+      if (error instanceof PermissionDeniedError) {
         showPermissionToast(context, strings.voice.permissionDenied);
-      else showFailure(context, error, strings.voice.failed);
+      } else showFailure(context, error, strings.voice.failed);
     } finally {
       setActive(null);
     }

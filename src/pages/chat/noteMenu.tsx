@@ -76,12 +76,13 @@ function listChecklistActions(context: AppContext, message: Message): MenuAction
     message.body.trim() ||
     message.attachments.length > 0 ||
     message.items.some((item) => !item.done);
-  if (hasOtherContent)
+  if (hasOtherContent) {
     actions.push({
       icon: 'erase',
       label: strings.notes.removeTicked,
       onPress: () => runAction(context, removeTicked()),
     });
+  }
   return actions;
 }
 
@@ -95,8 +96,9 @@ function listSharingActions(context: AppContext, message: Message): MenuAction[]
   }
 
   const actions: MenuAction[] = [];
-  if (hasText(message))
+  if (hasText(message)) {
     actions.push({ icon: 'copy', label: strings.notes.copy, onPress: copyText });
+  }
   actions.push({
     icon: 'share',
     label: strings.common.share,

@@ -63,7 +63,7 @@ export function RemindersScreen({ navigation }: RouteProps<'Reminders'>) {
       ...listSectionRows(strings.reminders.upcoming, upcoming),
       ...listSectionRows(strings.reminders.fired, fired),
     ];
-    if (rows.length === 0)
+    if (rows.length === 0) {
       return (
         <Notice
           icon="bell"
@@ -71,6 +71,7 @@ export function RemindersScreen({ navigation }: RouteProps<'Reminders'>) {
           body={strings.reminders.emptyBody}
         />
       );
+    }
     return (
       <FlashList
         data={rows}

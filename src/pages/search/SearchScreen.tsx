@@ -71,14 +71,16 @@ export function SearchScreen({ navigation, route }: RouteProps<'Search'>) {
   function renderResults() {
     if (!query.data) return <QueryFallback query={query} />;
     const { hits, searchText } = query.data;
-    if (!isSearchableQuery(searchText))
+    if (!isSearchableQuery(searchText)) {
       return (
         <Notice icon="search" title={strings.search.promptTitle} body={strings.search.promptBody} />
       );
-    if (hits.length === 0)
+    }
+    if (hits.length === 0) {
       return (
         <Notice icon="search" title={strings.search.emptyTitle} body={strings.search.emptyBody} />
       );
+    }
     return (
       <FlashList
         ref={listRef}

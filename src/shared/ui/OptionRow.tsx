@@ -47,12 +47,13 @@ export function OptionRow({
       {children}
     </>
   );
-  if (!props.onPress)
+  if (!props.onPress) {
     return (
       <View accessible style={styles.row}>
         {content}
       </View>
     );
+  }
   return (
     <Touchable style={styles.row} {...props}>
       {content}

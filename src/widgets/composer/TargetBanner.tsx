@@ -20,8 +20,9 @@ export const TargetBanner = memo(function TargetBanner({ model }: { model: Compo
   const description = useMemo(() => (target ? describeMessage(target) : ' '), [target]);
 
   useEffect(() => {
-    if (isEditing && isFocused)
+    if (isEditing && isFocused) {
       return context.system.subscribeToBackButton(() => leaveEdit(context, model));
+    }
   }, [context, model, isEditing, isFocused]);
 
   if (targetId === null) return null;

@@ -1,11 +1,27 @@
-import { useCallback, useEffect, useImperativeHandle, useRef, useState, type Ref } from 'react';
-import { FlatList, StyleSheet, type NativeScrollEvent, type View } from 'react-native';
+import {
+  memo,
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type Ref,
+} from 'react';
+import {
+  FlatList,
+  StyleSheet,
+  useWindowDimensions,
+  type NativeScrollEvent,
+  type View,
+} from 'react-native';
 import type { Message, MessageWindow } from '../../entities/message';
 import { isSameDay } from '../../shared/lib';
 import type { JumpRequest } from '../../shared/navigation';
 import { durations } from '../../shared/theme';
 import { MessageRow } from './MessageRow';
 
+const AT_REST_OFFSET = 4;
+const SCROLLED_AWAY_OFFSET = 240;
 const MAINTAIN_POSITION = { minIndexForVisible: 0 };
 
 export interface MessageListHandle {
@@ -20,7 +36,8 @@ interface MessageListProps {
   editedMessageId: string | null;
   pendingJump: JumpRequest | null;
   onJumpDone(): void;
-  onScroll(event: NativeScrollEvent): void;
+  onNearEnd(end: 'older' | 'newer'): void;
+  onScrolledAwayChange(isScrolledAway: boolean): void;
 }
 
 function getContentView(list: FlatList<Message>): View {
@@ -32,7 +49,7 @@ function getContentView(list: FlatList<Message>): View {
  * Mounts the whole window, which is bounded, instead of virtualising it. Every row then has a real
  * height, so a jump lands exactly and paging needs no estimates.
  */
-export function MessageList({
+export const MessageList = memo(function MessageList({
   ref,
   messageWindow,
   maxRowCount,
@@ -40,9 +57,11 @@ export function MessageList({
   editedMessageId,
   pendingJump,
   onJumpDone,
-  onScroll,
+  onNearEnd,
+  onScrolledAwayChange,
 }: MessageListProps) {
   const { messages, precedingCreatedAt } = messageWindow;
+  const screenHeight = useWindowDimensions().height;
   const listRef = useRef<FlatList<Message>>(null);
 
   const [viewportHeight, setViewportHeight] = useState(0);
@@ -80,6 +99,16 @@ export function MessageList({
     [viewportHeight, pendingJump, onJumpDone],
   );
 
+  function handleScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
+    const distanceToNewest = contentOffset.y;
+    const distanceToOldest = contentSize.height - layoutMeasurement.height - distanceToNewest;
+    onScrolledAwayChange(distanceToNewest > SCROLLED_AWAY_OFFSET);
+    if (messageWindow.hasNewer && distanceToNewest < screenHeight) onNearEnd('newer');
+    else if (distanceToNewest > AT_REST_OFFSET && distanceToOldest < screenHeight) {
+      onNearEnd('older');
+    }
+  }
+
   function renderRow({ item, index }: { item: Message; index: number }) {
     const previousCreatedAt = messages[index + 1]?.createdAt ?? precedingCreatedAt;
     const isJumpTarget = item.id === pendingJump?.messageId && viewportHeight > 0;
@@ -108,11 +137,12 @@ export function MessageList({
       maintainVisibleContentPosition={MAINTAIN_POSITION}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={32}
-      onScroll={({ nativeEvent }) => onScroll(nativeEvent)}
+      onScroll={({ nativeEvent }) => handleScroll(nativeEvent)}
+
       onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
       style={!isPositioned && styles.hidden}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ hidden: { opacity: 0 } });

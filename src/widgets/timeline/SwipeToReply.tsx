@@ -30,8 +30,9 @@ export function SwipeToReply({ messageId, children }: PropsWithChildren<{ messag
         )
         .onEnd(({ translationX }, isComplete) => {
           offset.set(withTiming(0, { duration: durations.short }));
-          if (isComplete && Math.abs(translationX) >= REPLY_DISTANCE)
+          if (isComplete && Math.abs(translationX) >= REPLY_DISTANCE) {
             scheduleOnRN(startReply, messageId);
+          }
         }),
     [messageId, offset, startReply],
   );

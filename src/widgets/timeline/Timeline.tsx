@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View, type NativeScrollEvent } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Chat } from '../../entities/chat';
 import { useAppContext, type DataChange } from '../../shared/context';
 import type { JumpRequest } from '../../shared/navigation';
@@ -11,8 +11,6 @@ import { NoteHandlersContext, type NoteHandlers } from './noteHandlers';
 import { useMessageWindow } from './useMessageWindow';
 import { getMaxWindowSize, getPageSize, isNewestRange } from './windowRanges';
 
-const SCROLLED_AWAY_OFFSET = 240;
-
 interface TimelineProps {
   chat: Chat;
   jumpRequest: JumpRequest | undefined;
@@ -23,8 +21,7 @@ interface TimelineProps {
 export function Timeline({ chat, jumpRequest, editedMessageId, handlers }: TimelineProps) {
   const { changes } = useAppContext();
   const { colors } = useAppTheme();
-  const screenHeight = useWindowDimensions().height;
-  const pageSize = getPageSize(screenHeight);
+  const pageSize = getPageSize(useWindowDimensions().height);
   const { query, pendingJump, setPendingJump, loadNewest, loadPage } = useMessageWindow(
     chat.id,
     pageSize,
@@ -55,17 +52,10 @@ export function Timeline({ chat, jumpRequest, editedMessageId, handlers }: Timel
     return () => cancelAnimationFrame(frame);
   }, [newestId]);
 
-  function handleScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
-    const distanceToOldest = contentSize.height - layoutMeasurement.height - contentOffset.y;
-    setIsScrolledAway(contentOffset.y > SCROLLED_AWAY_OFFSET);
-    if (messageWindow?.hasNewer && contentOffset.y < Math.min(screenHeight, distanceToOldest))
-      loadPage('newer');
-    else if (contentOffset.y > 0 && distanceToOldest < screenHeight) loadPage('older');
-  }
-
   if (!messageWindow) return <QueryFallback query={query} />;
-  if (messageWindow.messages.length === 0)
+  if (messageWindow.messages.length === 0) {
     return <Notice icon="chat" title={strings.notes.emptyTitle} body={strings.notes.emptyBody} />;
+  }
   return (
     <View style={styles.timeline}>
       <NoteHandlersContext value={handlers}>
@@ -78,7 +68,8 @@ export function Timeline({ chat, jumpRequest, editedMessageId, handlers }: Timel
           editedMessageId={editedMessageId}
           pendingJump={pendingJump}
           onJumpDone={finishJump}
-          onScroll={handleScroll}
+          onNearEnd={loadPage}
+          onScrolledAwayChange={setIsScrolledAway}
         />
       </NoteHandlersContext>
       {(isScrolledAway || messageWindow.hasNewer) && (

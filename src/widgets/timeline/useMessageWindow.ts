@@ -1,5 +1,5 @@
-import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { keepPreviousData, replaceEqualDeep, skipToken, useQuery } from '@tanstack/react-query';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { readMessageWindow, requireMessage, type WindowRange } from '../../entities/message';
 import { queryKeys, useAppContext } from '../../shared/context';
 import type { JumpRequest } from '../../shared/navigation';
@@ -39,12 +39,24 @@ export function useMessageWindow(
   });
   const messageWindow = query.data;
 
-  function requestRange(range: WindowRange, isDisjoint: boolean) {
-    setRequest((current) => ({
-      range,
-      generation: (current?.generation ?? 0) + Number(isDisjoint),
-    }));
-  }
+  const requestRange = useCallback((range: WindowRange, isDisjoint: boolean) => {
+    setRequest((current) =>
+      replaceEqualDeep(current, {
+        range,
+        generation: (current?.generation ?? 0) + Number(isDisjoint),
+      }),
+    );
+  }, []);
+
+  const canLoadPage = !query.isPlaceholderData && !pendingJump;
+  const loadPage = useCallback(
+    (direction: 'older' | 'newer') => {
+      const range =
+        canLoadPage && messageWindow && getShiftedRange(messageWindow, direction, pageSize);
+      if (range) requestRange(range, false);
+    },
+    [canLoadPage, messageWindow, pageSize, requestRange],
+  );
 
   const prepareJump = useEffectEvent((jump: JumpRequest) => {
     database
@@ -70,10 +82,6 @@ export function useMessageWindow(
     pendingJump,
     setPendingJump,
     loadNewest: () => requestRange(getNewestRange(pageSize), messageWindow?.hasNewer ?? false),
-    loadPage(direction: 'older' | 'newer') {
-      if (!messageWindow || query.isPlaceholderData || pendingJump) return;
-      const range = getShiftedRange(messageWindow, direction, pageSize);
-      if (range) requestRange(range, false);
-    },
+    loadPage,
   };
 }

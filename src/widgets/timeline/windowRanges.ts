@@ -1,9 +1,9 @@
 import { NEWEST_KEY, type MessageWindow, type WindowRange } from '../../entities/message';
 
-const PAGES_PER_WINDOW = 5;
-const MIN_PAGE_SIZE = 16;
-/** Less than the shortest bubble, so that one page always overfills the screen. */
-const MIN_ROW_HEIGHT = 48;
+const PAGES_PER_WINDOW = 6;
+const MIN_PAGE_SIZE = 10;
+/** A one-line bubble. One page must overfill the list, or it could not scroll to load more. */
+const MIN_ROW_HEIGHT = 64;
 
 export function getPageSize(screenHeight: number): number {
   return Math.max(MIN_PAGE_SIZE, Math.ceil(screenHeight / MIN_ROW_HEIGHT));

@@ -196,8 +196,9 @@ describe('restoring over newer notes', () => {
 it('keeps a reply to a note in an earlier chunk', async () => {
   const chatId = await createChat(source);
   const parentId = await sendNote(source, chatId, 'parent');
-  for (let index = 0; index < 501; index += 1)
+  for (let index = 0; index < 501; index += 1) {
     await sendNote(source, chatId, `reply ${index}`, parentId);
+  }
   await restoreFromBytes(target, await exportToBytes(source));
   expect(await listNotes(target, chatId)).toEqual(await listNotes(source, chatId));
 });

@@ -99,8 +99,9 @@ it('delivers two of three reminders for the same minute after one chat is delete
 });
 
 it('delivers all of 60 reminders for the same minute', async () => {
-  for (let index = 0; index < 60; index += 1)
+  for (let index = 0; index < 60; index += 1) {
     await setReminder(context, await sendNote(context, chatId, `note ${index}`), fireAt);
+  }
   await deliverAfter(2 * MINUTE_MS);
   const bodies = (await deliverAfter(5000)).map(({ body }) => body);
   expect([bodies.length, new Set(bodies).size]).toEqual([60, 60]);

@@ -93,8 +93,9 @@ it('never changes the shown text, whatever is toggled', () => {
   fc.assert(
     fc.property(textArbitrary, togglesArbitrary, (original, toggles) => {
       let text = original;
-      for (const [style, start, length] of toggles)
+      for (const [style, start, length] of toggles) {
         text = toggleStyle({ text, selection: { start, end: start + length } }, style).text;
+      }
       expect(renderText(text, 'bold').shown).toBe(original);
     }),
     { seed: 2, numRuns: 2000 },

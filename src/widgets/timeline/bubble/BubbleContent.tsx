@@ -14,7 +14,7 @@ export function BubbleContent({
 }) {
   function renderLine({ text, bulletPrefix, item }: ContentLine, index: number) {
     // Saving an edit writes the ticks in the composer's text, which would undo a tick made here.
-    if (item)
+    if (item) {
       return (
         <ChecklistRow
           key={item.id}
@@ -25,6 +25,7 @@ export function BubbleContent({
           isDisabled={isBeingEdited}
         />
       );
+    }
     if (!bulletPrefix) return <FormattedText key={index} messageId={message.id} source={text} />;
     return (
       <View key={index} style={[styles.bullet, isRightToLeft(text) && styles.reversed]}>

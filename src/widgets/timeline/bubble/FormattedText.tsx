@@ -24,12 +24,13 @@ export function FormattedText({ messageId, source, isDone = false, style }: Form
     const textStyles = spanStyles.map((name) =>
       name === 'monospace' ? { backgroundColor: colors.secondaryContainer } : inlineStyles[name],
     );
-    if (!isLink)
+    if (!isLink) {
       return (
         <NativeText key={sourceStart} style={textStyles}>
           {text}
         </NativeText>
       );
+    }
     return (
       <NativeText
         key={sourceStart}

@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 import { clamp } from 'react-native-reanimated';
 import type { Attachment, Message } from '../../../entities/message';
 import { Thumbnail } from '../../../features/attachments';
-import { strings } from '../../../shared/strings';
 import { sizes, useAppTheme } from '../../../shared/theme';
 import { Text, Touchable } from '../../../shared/ui';
 import { useNoteHandlers } from '../noteHandlers';
