@@ -1,5 +1,6 @@
-import { createRoot, type Root } from 'react-dom/client';
+import { createRoot } from 'react-dom/client';
 import { createApp } from '../src/app';
+import { emulatePhoneInput } from './emulatePhoneInput';
 import { NotificationBanners } from './panel/NotificationBanners';
 import { Panel } from './panel/Panel';
 import { loadRequestedSamples, requestSamples } from './samples/loadSamples';
@@ -7,13 +8,13 @@ import { advanceClock, emitLifecycle, useSimulator } from './simulator';
 import { createBrowserServices } from './standins';
 import { fileSystem, startFileServer } from './standins/fileSystem';
 
-function createRootAt(elementId: string): Root {
+function getElement(elementId: string): HTMLElement {
   const element = document.getElementById(elementId);
   if (!element) throw new Error(`index.html has no element with id ${elementId}`);
-  return createRoot(element);
+  return element;
 }
 
-const appRoot = createRootAt('app');
+const appRoot = createRoot(getElement('app'));
 
 function showStatus(message: string): void {
   appRoot.render(<p className="message">{message}</p>);
@@ -34,16 +35,7 @@ function acquireDatabaseLock(): Promise<void> {
   });
 }
 
-// Chromium's scroll anchoring stands in for `maintainVisibleContentPosition`, but is off at offset 0.
-document.addEventListener(
-  'scroll',
-  ({ target }) => {
-    if (target instanceof HTMLElement && target.dataset.testid === 'timeline') {
-      target.scrollTop ||= 1;
-    }
-  },
-  { capture: true },
-);
+emulatePhoneInput(getElement('app'));
 
 // Browser tests and benchmarks use these controls instead of the panel.
 Object.assign(window, {
@@ -56,7 +48,7 @@ Object.assign(window, {
   },
 });
 
-createRootAt('panel').render(<Panel />);
+createRoot(getElement('panel')).render(<Panel />);
 await Promise.all([acquireDatabaseLock(), startFileServer()]);
 
 const services = createBrowserServices();
@@ -64,4 +56,4 @@ await loadRequestedSamples(services, showStatus).catch(console.error);
 
 const App = createApp(services);
 appRoot.render(<App />);
-createRootAt('notifications').render(<NotificationBanners />);
+createRoot(getElement('notifications')).render(<NotificationBanners />);

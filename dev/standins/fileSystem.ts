@@ -29,6 +29,8 @@ async function resolveMissingAsNull<Result>(operation: Promise<Result>): Promise
 }
 
 export async function readBlob(path: string): Promise<Blob> {
+  const pickedBlob = pickedBlobs.get(path);
+  if (pickedBlob) return pickedBlob;
   const directory = await openDirectory(getParentPath(path));
   return (await directory.getFileHandle(getBaseName(path))).getFile();
 }
@@ -70,8 +72,7 @@ export const fileSystem: FileSystem = {
     }
     return names;
   },
-  copyFile: async (source, targetPath) =>
-    writeBlob(targetPath, pickedBlobs.get(source) ?? (await readBlob(source))),
+  copyFile: async (source, targetPath) => writeBlob(targetPath, await readBlob(source)),
   async moveFile(sourcePath, targetPath) {
     await fileSystem.copyFile(sourcePath, targetPath);
     await fileSystem.remove(sourcePath);

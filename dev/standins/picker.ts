@@ -5,7 +5,7 @@ import { pickedBlobs, readBlob } from './fileSystem';
 import { decodeVideo } from './mediaDecoder';
 
 export async function registerPickedFile(file: File): Promise<PickedFile> {
-  const source = `content://picker/${crypto.randomUUID()}`;
+  const source = `content://picker/${crypto.randomUUID()}/${file.name}`;
   pickedBlobs.set(source, file);
   const video = file.type.startsWith('video/') ? await decodeVideo(file).catch(console.warn) : null;
   return {

@@ -146,3 +146,12 @@ test('a refused microphone explains itself', async ({ app, page }) => {
   await app.getButton('Record voice note').click({ delay: 800 });
   await expect(page.getByRole('alert')).toContainText(/microphone permission.*Open settings/);
 });
+
+test('a capture that cannot be attached is offered to the save dialog', async ({ app, page }) => {
+  await app.setPhoneState({ isDiskFull: true });
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    app.attachFiles('Take photo', getMediaPath('photo.jpg')),
+  ]);
+  expect(readFileSync(await download.path())).toEqual(readFileSync(getMediaPath('photo.jpg')));
+});

@@ -114,3 +114,11 @@ test('the field shrinks so that its buttons stay in view above a tall keyboard',
   await expect(app.getButton('Checklist')).toBeInViewport({ ratio: 1 });
   await expect(app.getField('Note')).toBeInViewport({ ratio: 1 });
 });
+
+test('typing straight after Send loses no keystroke', async ({ app, page }) => {
+  await app.getField('Note').fill('first');
+  await app.pressButton('Send');
+  await page.keyboard.type('second');
+  await app.getNote('first').waitFor();
+  await expect(app.getField('Note')).toHaveValue('second');
+});

@@ -4,14 +4,15 @@ import { formatShownText, type ParsedLine } from './content';
 import type { StoredMessage } from './types';
 
 // FTS5's trigram tokenizer cannot match two characters, which is a whole word in Chinese. So the
-// index holds each note's 2-, 3- and 4-grams as tokens, and instr() confirms every candidate.
+// index holds each note's 2-, 3- and 4-grams as tokens, and instr() confirms a longer query.
 
 export const MAX_SEARCH_RESULTS = 200;
 const NGRAM_SIZES = [2, 3, 4];
 const MIN_QUERY_LENGTH = Math.min(...NGRAM_SIZES);
 const MAX_NGRAM_SIZE = Math.max(...NGRAM_SIZES);
 const MAX_QUERY_TOKENS = 12;
-const PRIVATE_USE_START = 0xe000;
+/** Maps ASCII to its full-width forms, which folded text never contains. */
+const FULL_WIDTH_OFFSET = 0xfee0;
 
 export interface ParsedMessage {
   message: StoredMessage;
@@ -29,7 +30,7 @@ export interface SearchHit {
 /** The `ascii` tokenizer splits at ASCII punctuation and spaces, and keeps everything above. */
 function encodeSeparators(text: string): string {
   return text.replace(/[^a-z0-9\u0080-\uFFFF]/g, (separator) =>
-    String.fromCharCode(PRIVATE_USE_START + separator.charCodeAt(0)),
+    String.fromCharCode(FULL_WIDTH_OFFSET + separator.charCodeAt(0)),
   );
 }
 
@@ -101,6 +102,7 @@ export async function findSearchHits(
 ): Promise<SearchHit[]> {
   if (!isSearchableQuery(query)) return [];
   const folded = foldQuery(query);
+  const isOneNgram = folded.length <= MAX_NGRAM_SIZE;
   const tokens = listQueryTokens(folded);
   if (chatId !== null) tokens.push(getChatToken(chatId));
 
@@ -109,10 +111,10 @@ export async function findSearchHits(
     `SELECT group_concat(hit) AS json FROM (
        SELECT hit FROM search_index
        CROSS JOIN search_texts ON search_texts.sort_key = search_index.rowid
-       WHERE search_index MATCH ? AND instr(folded, ?) > 0
+       WHERE search_index MATCH ? AND (? OR instr(folded, ?) > 0)
        ORDER BY search_index.rowid DESC LIMIT ${MAX_SEARCH_RESULTS}
      )`,
-    [tokens.map((token) => `"${token}"`).join(' '), folded],
+    [tokens.map((token) => `"${token}"`).join(' '), Number(isOneNgram), folded],
   );
   return JSON.parse(`[${row?.json ?? ''}]`) as SearchHit[];
 }

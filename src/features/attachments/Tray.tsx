@@ -79,7 +79,8 @@ export const Tray = memo(function Tray({ chatId }: { chatId: string }) {
           windowSize={3}
           keyboardShouldPersistTaps="always"
           showsHorizontalScrollIndicator={false}
-          contentContainerStyle={styles.list}
+          style={styles.list}
+          contentContainerStyle={styles.listContent}
         />
       )}
       {progress && <ImportStatus {...progress} />}
@@ -88,7 +89,8 @@ export const Tray = memo(function Tray({ chatId }: { chatId: string }) {
 });
 
 const styles = StyleSheet.create({
-  list: { paddingStart: sizes.chatGutter, paddingBottom: 8 },
+  list: { flexGrow: 0 },
+  listContent: { paddingStart: sizes.chatGutter, paddingBottom: 8 },
   mediaItem: { width: 80, height: 80, marginEnd: 8 },
   fileItem: {
     width: 128,

@@ -1,8 +1,14 @@
 import { create } from 'zustand';
 import type { AppContext } from '../../shared/context';
-import { PermissionDeniedError, type PickedFile } from '../../shared/ports';
+import { PermissionDeniedError, type FilePicker, type PickedFile } from '../../shared/ports';
 import { strings } from '../../shared/strings';
-import { showFailure, showMenu, showPermissionToast, type IconName } from '../../shared/ui';
+import {
+  showFailure,
+  showMenu,
+  showPermissionToast,
+  showToast,
+  type IconName,
+} from '../../shared/ui';
 import { addFilesToTray, type ImportProgress } from './importFiles';
 
 // Keyed by chat and kept outside components, because a long copy outlives the chat screen.
@@ -16,35 +22,69 @@ export function useIsImporting(chatId: string): boolean {
   return useImports((imports) => imports[chatId] !== undefined);
 }
 
-async function attachFiles(
-  context: AppContext,
-  chatId: string,
-  pickFiles: () => Promise<PickedFile[]>,
-): Promise<void> {
+interface FileSource {
+  icon: IconName;
+  label: string;
+  isCamera?: boolean;
+  pickFiles(picker: FilePicker): Promise<PickedFile[]>;
+}
+
+const FILE_SOURCES: FileSource[] = [
+  {
+    icon: 'camera',
+    label: strings.attachments.takePhoto,
+    isCamera: true,
+    pickFiles: (picker) => picker.takePhoto(),
+  },
+  {
+    icon: 'video',
+    label: strings.attachments.recordVideo,
+    isCamera: true,
+    pickFiles: (picker) => picker.recordVideo(),
+  },
+  {
+    icon: 'image',
+    label: strings.attachments.gallery,
+    pickFiles: (picker) => picker.pickFromGallery(),
+  },
+  {
+    icon: 'file',
+    label: strings.attachments.file,
+    pickFiles: (picker) => picker.pickFiles({ allowMultiple: true }),
+  },
+];
+
+async function attachFiles(context: AppContext, chatId: string, source: FileSource): Promise<void> {
+  /** A capture exists nowhere else, so refusing it must not destroy it. */
+  function offerToSaveCapture(file: PickedFile, failureMessage: string) {
+    showToast(failureMessage);
+    return context.picker.saveFile(file.source, file.mimeType);
+  }
+
   try {
-    await addFilesToTray(context, chatId, await pickFiles(), (progress) =>
-      useImports.setState({ [chatId]: progress }),
+    await addFilesToTray(
+      context,
+      chatId,
+      await source.pickFiles(context.picker),
+      (progress) => useImports.setState({ [chatId]: progress }),
+      source.isCamera ? offerToSaveCapture : undefined,
     );
   } catch (error) {
     if (error instanceof PermissionDeniedError) {
       showPermissionToast(context, strings.attachments.cameraDenied);
-    } else showFailure(context, error);
+    } else {
+      showFailure(context, error);
+    }
   } finally {
     useImports.setState({ [chatId]: undefined });
   }
 }
 
 export function showAttachMenu(context: AppContext, chatId: string): void {
-  const { picker } = context;
-  const createAction = (icon: IconName, label: string, pickFiles: () => Promise<PickedFile[]>) => ({
-    icon,
-    label,
-    onPress: () => void attachFiles(context, chatId, pickFiles),
-  });
-  showMenu(strings.attachments.attach, [
-    createAction('camera', strings.attachments.takePhoto, () => picker.takePhoto()),
-    createAction('video', strings.attachments.recordVideo, () => picker.recordVideo()),
-    createAction('image', strings.attachments.gallery, () => picker.pickFromGallery()),
-    createAction('file', strings.attachments.file, () => picker.pickFiles({ allowMultiple: true })),
-  ]);
+  const actions = FILE_SOURCES.map((source) => ({
+    icon: source.icon,
+    label: source.label,
+    onPress: () => void attachFiles(context, chatId, source),
+  }));
+  showMenu(strings.attachments.attach, actions);
 }

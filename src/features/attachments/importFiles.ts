@@ -129,12 +129,16 @@ async function importFile(
   changes.publish({ type: 'tray-changed', chatId });
 }
 
-/** Copies picked files into the chat's tray. A refused file does not stop the others. */
+/**
+ * Copies picked files into the chat's tray. A refused file does not stop the others.
+ * `rescueFile` runs for a refused file before the picker's copy of it is removed.
+ */
 export async function addFilesToTray(
   context: AppContext,
   chatId: string,
   pickedFiles: PickedFile[],
   onProgress: (progress: ImportProgress) => void,
+  rescueFile?: (file: PickedFile, failureMessage: string) => Promise<unknown>,
 ): Promise<void> {
   const failureMessages: string[] = [];
   for (const [fileIndex, file] of pickedFiles.entries()) {
@@ -145,7 +149,9 @@ export async function addFilesToTray(
       await importFile(context, chatId, file, reportFraction);
     } catch (error) {
       context.logError(error);
-      failureMessages.push(describeError(error, strings.attachments.copyFailed(file.fileName)));
+      const message = describeError(error, strings.attachments.copyFailed(file.fileName));
+      failureMessages.push(message);
+      await rescueFile?.(file, message).catch(context.logError);
     }
     await context.picker.releaseFile(file).catch(context.logError);
   }

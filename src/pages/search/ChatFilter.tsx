@@ -44,13 +44,15 @@ export const ChatFilter = memo(function ChatFilter({
         windowSize={5}
         keyboardShouldPersistTaps="always"
         showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.list}
+        style={styles.list}
+        contentContainerStyle={styles.listContent}
       />
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  list: { paddingStart: sizes.gutter, paddingVertical: 8 },
+  list: { flexGrow: 0 },
+  listContent: { paddingStart: sizes.gutter, paddingVertical: 8 },
   chip: { marginEnd: 8 },
 });

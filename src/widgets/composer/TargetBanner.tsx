@@ -34,7 +34,7 @@ export const TargetBanner = memo(function TargetBanner({ model }: { model: Compo
           {isEditing ? strings.composer.editing : strings.composer.replying}
         </Text>
         <Text variant="secondary" numberOfLines={1}>
-          {description}
+          {target === null ? strings.notes.parentDeleted : description}
         </Text>
       </View>
       <IconButton

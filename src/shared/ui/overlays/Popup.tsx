@@ -28,7 +28,11 @@ export function Popup({ label, onDismiss, style, children }: PopupProps) {
       ]}
     >
       <OutlinedBox style={[styles.box, style]}>
-        <ScrollView keyboardShouldPersistTaps="always" alwaysBounceVertical={false}>
+        <ScrollView
+          keyboardShouldPersistTaps="always"
+          alwaysBounceVertical={false}
+          style={styles.scrollView}
+        >
           {children}
         </ScrollView>
       </OutlinedBox>
@@ -51,6 +55,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: sizes.gutter,
   },
+  scrollView: { flexGrow: 0 },
   // Above the scrim's button, which comes last so that a screen reader starts at the content.
   box: { zIndex: 1, width: '100%', maxWidth: 380 },
 });

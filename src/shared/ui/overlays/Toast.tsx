@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
     borderRadius: sizes.controlRadius,
   },
   passive: { pointerEvents: 'none' },
-  message: { maxWidth: '100%', paddingVertical: 16 },
+  message: { flexGrow: 1, width: '55%', paddingVertical: 16 },
   action: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
