@@ -11,16 +11,18 @@ function dropRetargetedClicks(app: HTMLElement): void {
   app.addEventListener('touchend', (event) => {
     const { clientX = 0, clientY = 0 } = event.changedTouches[0] ?? {};
     const dialog = document.elementFromPoint(clientX, clientY)?.closest('[role="dialog"]');
-    if (event.cancelable && dialog && !dialog.contains(event.target as Node))
+    if (event.cancelable && dialog && !dialog.contains(event.target as Node)) {
       event.preventDefault();
+    }
   });
 }
 
 /** Scroll anchoring stands in for `maintainVisibleContentPosition`, but is off at offset 0. */
 function keepScrollAnchored(app: HTMLElement): void {
   const handleScroll = ({ target }: Event) => {
-    if (target instanceof HTMLElement && target.dataset.testid === 'timeline')
+    if (target instanceof HTMLElement && target.dataset.testid === 'timeline') {
       target.scrollTop ||= 1;
+    }
   };
   app.addEventListener('scroll', handleScroll, { capture: true });
 }

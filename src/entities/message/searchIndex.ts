@@ -27,6 +27,8 @@ export interface SearchHit {
   text: string;
 }
 
+type StoredHit = [messageId: string, chatId: string, createdAt: number, text: string];
+
 /** The `ascii` tokenizer splits at ASCII punctuation and spaces, and keeps everything above. */
 function encodeSeparators(text: string): string {
   return text.replace(/[^a-z0-9\u0080-\uFFFF]/g, (separator) =>
@@ -36,11 +38,13 @@ function encodeSeparators(text: string): string {
 
 function listNgrams(foldedText: string, size: number): string[] {
   const characters = [...encodeSeparators(foldedText)];
-  const ngrams = new Set<string>();
+  const ngrams: string[] = [];
   for (let index = 0; index + size <= characters.length; index += 1) {
-    ngrams.add(characters.slice(index, index + size).join(''));
+    let ngram = '';
+    for (let offset = 0; offset < size; offset += 1) ngram += characters[index + offset];
+    ngrams.push(ngram);
   }
-  return [...ngrams];
+  return ngrams;
 }
 
 function getChatToken(chatId: string): string {
@@ -52,7 +56,7 @@ function createSearchEntry({ message, lines }: ParsedMessage) {
   const text = [formatShownText(lines), ...attachments.map(({ fileName }) => fileName)]
     .join('\n')
     .trim();
-  const hit: SearchHit = { messageId: id, chatId, createdAt, text };
+  const hit: StoredHit = [id, chatId, createdAt, text];
   const folded = foldText(text);
   const tokens = [getChatToken(chatId), ...NGRAM_SIZES.flatMap((size) => listNgrams(folded, size))];
   return { sortKey, hit, folded, tokens: tokens.join(' ') };
@@ -63,18 +67,16 @@ export async function insertSearchEntries(
   sql: SqlExecutor,
   parsedMessages: ParsedMessage[],
 ): Promise<void> {
-  const entriesJson = JSON.stringify(
-    parsedMessages.filter(({ message }) => !message.deleted).map(createSearchEntry),
-  );
+  const entries = parsedMessages.filter(({ message }) => !message.deleted).map(createSearchEntry);
   await sql.execute(
     `INSERT INTO search_texts (sort_key, folded, hit)
      SELECT value ->> 'sortKey', value ->> 'folded', value ->> 'hit' FROM json_each(?)`,
-    [entriesJson],
+    [JSON.stringify(entries.map(({ sortKey, folded, hit }) => ({ sortKey, folded, hit })))],
   );
   await sql.execute(
     `INSERT INTO search_index (rowid, tokens)
      SELECT value ->> 'sortKey', value ->> 'tokens' FROM json_each(?)`,
-    [entriesJson],
+    [JSON.stringify(entries.map(({ sortKey, tokens }) => ({ sortKey, tokens })))],
   );
 }
 
@@ -88,6 +90,10 @@ function listQueryTokens(foldedQuery: string): string[] {
   return ngrams
     .filter((_, index) => index % 2 === 0 || index === ngrams.length - 1)
     .slice(0, MAX_QUERY_TOKENS);
+}
+
+function convertStoredHit([messageId, chatId, createdAt, text]: StoredHit): SearchHit {
+  return { messageId, chatId, createdAt, text };
 }
 
 export function isSearchableQuery(query: string): boolean {
@@ -116,5 +122,5 @@ export async function findSearchHits(
      )`,
     [tokens.map((token) => `"${token}"`).join(' '), Number(isOneNgram), folded],
   );
-  return JSON.parse(`[${row?.json ?? ''}]`) as SearchHit[];
+  return (JSON.parse(`[${row?.json ?? ''}]`) as StoredHit[]).map(convertStoredHit);
 }

@@ -97,6 +97,8 @@ const VERSION_1 = [
   `CREATE VIRTUAL TABLE search_index USING fts5 (
     tokens, tokenize = 'ascii', detail = none, content = '', contentless_delete = 1
   )`,
+  // A newest-first walk decodes each index page whole, so smaller pages start it faster.
+  "INSERT INTO search_index (search_index, rank) VALUES ('pgsz', 1000)",
 
   `CREATE TRIGGER after_search_text_delete AFTER DELETE ON search_texts BEGIN
     DELETE FROM search_index WHERE rowid = old.sort_key;

@@ -8,7 +8,7 @@ export class UserFacingError extends Error {
 // Neither SQLite's driver nor the file system library exposes an error code for a full disk.
 const DISK_FULL_PATTERN = /disk is full|ENOSPC|No space left|enough space/i;
 
-export function isDiskFullError(error: unknown): boolean {
+function isDiskFullError(error: unknown): boolean {
   return DISK_FULL_PATTERN.test(String(error));
 }
 

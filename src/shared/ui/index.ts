@@ -1,4 +1,4 @@
-export { Button, type Action } from './Button';
+export { Button } from './Button';
 export { ChatBadge } from './ChatBadge';
 export { Chip } from './Chip';
 export { Header } from './Header';
