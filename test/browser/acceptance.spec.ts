@@ -71,8 +71,7 @@ test.describe('in a chat', () => {
     }
     await app.sendNote('filler\n'.repeat(60));
     await expect(app.getNote('Newer')).not.toBeInViewport();
-    await app.pressButton('Pinned 1/2, Newer');
-    await expect(page.getByTestId('highlight')).toBeVisible();
+    expect(await app.pressToJump('Pinned 1/2, Newer')).toMatch(/^Newer/);
     await expect(app.getNote('Newer')).toBeInViewport({ ratio: 1 });
     await expect(app.getButton('Pinned 2/2, Older')).toBeVisible();
   });
@@ -93,8 +92,7 @@ test.describe('in a chat', () => {
     await page.goto('about:blank');
     await page.clock.setSystemTime(dayjs().add(3, 'minutes').toDate());
     await page.goto(process.env.JOTBACK_URL);
-    await app.pressButton('💼 Work Call the vet');
-    await expect(app.getNote('Call the vet').getByTestId('highlight')).toBeVisible();
+    expect(await app.pressToJump('💼 Work Call the vet')).toMatch(/^Call the vet/);
   });
 
   test('no reminder is set without notification permission', async ({ app, page }) => {

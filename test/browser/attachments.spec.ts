@@ -100,7 +100,7 @@ test('a note with 200 photos mounts only the visible ones', async ({ app, page }
   await app.sendNote('');
   await expect(app.getNote('+196').locator('img')).toHaveCount(4);
 
-  await app.pressButton('Photo 4.jpg');
+  await app.pressButton('Photo 4.jpg +196');
   await page.getByTestId('gallery').hover({ position: { x: 340, y: 300 } });
   await page.mouse.down();
   await page.mouse.move(20, 356, { steps: 8 });

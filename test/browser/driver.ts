@@ -66,6 +66,16 @@ export function createDriver(page) {
         timerText,
       );
     },
+    /** Resolves to the text of the note that the press highlights, which it does for only 1 s. */
+    async pressToJump(name) {
+      const [highlightedText] = await Promise.all([
+        page.waitForFunction(
+          () => document.querySelector('[data-testid=highlight]')?.parentElement.textContent,
+        ),
+        driver.pressButton(name),
+      ]);
+      return highlightedText.jsonValue();
+    },
     async loadSamples(request) {
       await Promise.all([
         page.waitForEvent('load'),

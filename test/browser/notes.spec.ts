@@ -56,8 +56,7 @@ test('a quote jumps to its parent', async ({ app }) => {
   await app.sendNote('Parent');
   await app.runNoteAction('Parent', 'Reply');
   await app.sendNote('Child');
-  await app.pressButton('Parent');
-  await expect(app.getNote(/^Parent\d/).getByTestId('highlight')).toBeVisible();
+  expect(await app.pressToJump('Parent')).toMatch(/^Parent\d/);
 });
 
 test('day separators follow the clock past midnight', async ({ app, page }) => {

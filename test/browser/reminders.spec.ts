@@ -18,8 +18,7 @@ test('a tap on another screen opens the note, with the chat list behind it', asy
   await app.pressButton('Back');
   await app.pressButton('Settings');
   await app.advanceMinutes(60);
-  await app.pressButton('💼 Work a < b & <i>c</i>');
-  await expect(app.getNote('a < b').getByTestId('highlight')).toBeVisible();
+  expect(await app.pressToJump('💼 Work a < b & <i>c</i>')).toMatch(/^a < b/);
   await app.pressButton('Back');
   await expect(app.getChatRow('Work')).toBeVisible();
 });

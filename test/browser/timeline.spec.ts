@@ -35,8 +35,8 @@ async function openJournal(app, noteCount) {
 }
 
 async function jumpToFirstNote(app) {
-  await app.pressButton(/^Pinned 1\//);
-  await expect(app.getNote(/^The very first note\d/).getByTestId('highlight')).toBeInViewport({
+  expect(await app.pressToJump(/^Pinned 1\//)).toMatch(/^The very first note/);
+  await expect(app.getNote(/^The very first note\d/)).toBeInViewport({
     ratio: 1,
   });
 }

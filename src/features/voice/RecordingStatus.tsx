@@ -26,7 +26,7 @@ export function RecordingStatus({ recording }: { recording: Recording }) {
       <View style={styles.cancelArea}>
         {active.mode === 'hold' ? (
           <Animated.View style={[styles.hint, slideStyle]}>
-            <Text variant="secondary" tone="muted" numberOfLines={2} adjustsFontSizeToFit>
+            <Text variant="caption" tone="muted" numberOfLines={2} adjustsFontSizeToFit>
               {strings.voice.slideToCancel}
             </Text>
           </Animated.View>

@@ -13,7 +13,12 @@ interface NoticeProps extends PropsWithChildren {
 /** Fills a screen that is empty or has failed. Its children are the actions. */
 export function Notice({ icon, title, body, children }: NoticeProps) {
   return (
-    <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+    <ScrollView
+      tabIndex={0}
+      style={styles.notice}
+      contentContainerStyle={styles.content}
+      keyboardShouldPersistTaps="handled"
+    >
       <Icon name={icon} size={48} tone="muted" />
       <Text role="heading" variant="title" style={styles.text}>
         {title}
@@ -29,6 +34,7 @@ export function Notice({ icon, title, body, children }: NoticeProps) {
 }
 
 const styles = StyleSheet.create({
+  notice: { flex: 1 },
   content: {
     flexGrow: 1,
     alignItems: 'center',
