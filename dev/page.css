@@ -112,3 +112,9 @@ body {
     border-radius: 32px;
   }
 }
+
+/* A covered screen keeps its size on a phone. At size 0, FlashList would mount all of its rows. */
+#app [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

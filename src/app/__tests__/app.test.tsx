@@ -181,3 +181,9 @@ describe('crash reports', () => {
     expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
   });
 });
+
+it('says that a build without a crash reporter sends nothing', async () => {
+  await renderApp();
+  await pressElement('button', 'Settings');
+  expect(screen.getByRole('switch')).toHaveTextContent(/This build sends nothing/);
+});
