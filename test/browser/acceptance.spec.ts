@@ -64,7 +64,7 @@ test.describe('in a chat', () => {
     await expect(app.getNote('')).toHaveText([/^Original note deletedNote B/]);
   });
 
-  test('the pinned strip shows the newer pin first and jumps to it', async ({ app, page }) => {
+  test('the pinned strip shows the newer pin first and jumps to it', async ({ app }) => {
     for (const text of ['Older', 'Newer']) {
       await app.sendNote(text);
       await app.runNoteAction(text, 'Pin');
