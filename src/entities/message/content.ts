@@ -42,16 +42,19 @@ export function measureSourceLength(source: string): number {
   return countGraphemes(normalizeSource(source));
 }
 
-const sourceSchema = z.string().refine((source) => measureSourceLength(source) <= MAX_NOTE_LENGTH);
+const normalizedSourceSchema = z
+  .string()
+  .refine((source) => countGraphemes(source) <= MAX_NOTE_LENGTH);
 
 /** Splits what the owner typed into body and checklist. Throws when it exceeds the limit. */
 export function parseSource(source: string): MessageContent {
-  if (!sourceSchema.safeParse(source).success) {
+  const normalizedSource = normalizeSource(source);
+  if (!normalizedSourceSchema.safeParse(normalizedSource).success) {
     throw new UserFacingError(strings.composer.tooLong(MAX_NOTE_LENGTH));
   }
   const bodyLines: string[] = [];
   const items: ChecklistItem[] = [];
-  for (const [position, line] of normalizeSource(source).split('\n').entries()) {
+  for (const [position, line] of normalizedSource.split('\n').entries()) {
     const { kind, text, done } = parseListLine(line);
     if (kind === 'checklist') items.push({ id: createId(), text, done, position });
     else bodyLines.push(line);

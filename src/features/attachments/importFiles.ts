@@ -3,6 +3,7 @@ import {
   deleteDraftAttachment,
   getAbsolutePath,
   insertAttachments,
+  isVisualMedia,
   requireFreeSpace,
   sweepUnownedFiles,
   writeAttachmentFiles,
@@ -105,14 +106,16 @@ async function importFile(
   requireSizeWithinLimit(fileName, file.sizeBytes ?? 0);
   await requireFreeSpace(files, file.sizeBytes ?? 0);
 
+  const kind = getAttachmentKind(mimeType);
   const path = createAttachmentPath(fileName);
   const thumbnailPath = createAttachmentPath('thumbnail.jpg');
-  await writeAttachmentFiles(context, [path, thumbnailPath], async () => {
+  const reservedPaths = isVisualMedia({ kind }) ? [path, thumbnailPath] : [path];
+  await writeAttachmentFiles(context, reservedPaths, async () => {
     const sizeBytes = await copyPickedFile(context, file, getAbsolutePath(files, path), onProgress);
     requireSizeWithinLimit(fileName, sizeBytes);
     const copied: Attachment = {
       id: createId(),
-      kind: getAttachmentKind(mimeType),
+      kind,
       path,
       thumbnailPath: null,
       fileName,
